@@ -1,0 +1,28 @@
+export const COMMERCIAL_WORDINGS = [
+  {
+    code: "commercialKnowledgeTest",
+    acNumber: "A.38",
+    title: "Commercial pilot knowledge test",
+    citations: ["14 CFR 61.35(a)(1)", "14 CFR 61.123(c)", "14 CFR 61.125"],
+    body: "I certify that {studentName} has completed ground training in the commercial pilot knowledge areas of 14 CFR § 61.125. Under §§ 61.35(a)(1) and 61.123(c), I find the applicant prepared for the {testName} knowledge test.",
+    validity: { kind: "none" },
+    supersessionGroup: "commercialKnowledgeTest",
+    scopeFields: ["testName"],
+    requiredGroups: [],
+    retentionCategory: "knowledgeTest",
+    hint: "This endorsement does not expire. Once passed, the test lasts 24 calendar months.",
+  },
+  {
+    code: "commercialPracticalTest",
+    acNumber: "A.39",
+    title: "Commercial pilot checkride",
+    citations: ["14 CFR 61.123(e)", "14 CFR 61.127", "14 CFR 61.129"],
+    body: "I certify that {studentName} has completed the ground and flight training that 14 CFR §§ 61.127 and 61.129 require. Under § 61.123(e), I find the applicant prepared for the {testName} practical test.",
+    validity: { kind: "none" },
+    supersessionGroup: "commercialPracticalTest",
+    scopeFields: ["testName"],
+    requiredGroups: ["practicalTestPrerequisites"],
+    retentionCategory: "practicalTest",
+    hint: "The applicant also needs checkride prerequisites (A.1), and A.2 if any knowledge test questions were missed. Check the logbook for 3 hours of preparation in the 2 calendar months before the month of the test.",
+  },
+];

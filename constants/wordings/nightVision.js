@@ -1,0 +1,28 @@
+export const NIGHT_VISION_WORDINGS = [
+  {
+    code: "nightVisionGroundTraining",
+    acNumber: "A.88",
+    title: "Night vision goggles: ground training",
+    citations: ["14 CFR 61.31(k)(1)"],
+    body: "I certify that {studentName}, holder of {pilotCertificateGrade} certificate number {pilotCertificateNumber}, has completed ground training in each of the night vision goggle subjects listed in 14 CFR § 61.31(k)(1).",
+    validity: { kind: "none" },
+    supersessionGroup: "nightVisionGroundTraining",
+    scopeFields: [],
+    requiredGroups: [],
+    retentionCategory: null,
+    hint: "To sign, you must meet § 61.195(k). The pilot's goggle currency is a separate matter, under § 61.57(f).",
+  },
+  {
+    code: "nightVisionFlightTraining",
+    acNumber: "A.89",
+    title: "Night vision goggles: flight training",
+    citations: ["14 CFR 61.31(k)(2)"],
+    body: "I certify that {studentName}, holder of {pilotCertificateGrade} certificate number {pilotCertificateNumber}, has completed the night vision goggle flight training of 14 CFR § 61.31(k)(2). I find the pilot proficient in the use of night vision goggles.",
+    validity: { kind: "none" },
+    supersessionGroup: "nightVisionFlightTraining",
+    scopeFields: [],
+    requiredGroups: [],
+    retentionCategory: null,
+    hint: "To sign, you must meet § 61.195(k). The pilot's goggle currency is a separate matter, under § 61.57(f).",
+  },
+];

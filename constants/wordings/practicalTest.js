@@ -1,0 +1,27 @@
+export const PRACTICAL_TEST_WORDINGS = [
+  {
+    code: "practicalTestPrerequisites",
+    acNumber: "A.1",
+    title: "Checkride prerequisites",
+    citations: ["14 CFR 61.39(a)(6)(i)", "14 CFR 61.39(a)(6)(ii)"],
+    body: "I certify that {studentName} has received and logged training in preparation for the {certificateSought} practical test, and that this training took place within the 2 calendar months before the month of application, as 14 CFR § 61.39(a)(6)(i) requires. Under § 61.39(a)(6)(ii), I find the applicant prepared for that test.",
+    validity: { kind: "calendarMonths", periodCount: 2, anchorField: "trainingDate", citation: "61.39(a)(6)(i)" },
+    supersessionGroup: "practicalTestPrerequisites",
+    scopeFields: ["certificateSought"],
+    requiredGroups: [],
+    retentionCategory: "practicalTest",
+    hint: "The 2 calendar months count from the training, not from the day you sign.",
+  },
+  {
+    code: "knowledgeTestDeficiencies",
+    acNumber: "A.2",
+    title: "Missed knowledge test subjects reviewed",
+    citations: ["14 CFR 61.39(a)(6)(iii)"],
+    body: "I certify that {studentName} has shown satisfactory knowledge of every subject area reported as deficient on the {testName} knowledge test, as 14 CFR § 61.39(a)(6)(iii) requires.",
+    validity: { kind: "none" },
+    supersessionGroup: "knowledgeTestDeficiencies",
+    scopeFields: ["testName"],
+    requiredGroups: [],
+    retentionCategory: "practicalTest",
+  },
+];

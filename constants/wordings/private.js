@@ -1,0 +1,28 @@
+export const PRIVATE_WORDINGS = [
+  {
+    code: "privateKnowledgeTest",
+    acNumber: "A.36",
+    title: "Private pilot knowledge test",
+    citations: ["14 CFR 61.35(a)(1)", "14 CFR 61.103(d)", "14 CFR 61.105"],
+    body: "I certify that {studentName} has completed ground training in the private pilot knowledge areas of 14 CFR § 61.105. Under §§ 61.35(a)(1) and 61.103(d), I find the applicant prepared for the {testName} knowledge test.",
+    validity: { kind: "none" },
+    supersessionGroup: "privateKnowledgeTest",
+    scopeFields: ["testName"],
+    requiredGroups: [],
+    retentionCategory: "knowledgeTest",
+    hint: "This endorsement does not expire. Once passed, the test lasts 24 calendar months.",
+  },
+  {
+    code: "privatePracticalTest",
+    acNumber: "A.37",
+    title: "Private pilot checkride",
+    citations: ["14 CFR 61.103(f)", "14 CFR 61.107(b)", "14 CFR 61.109"],
+    body: "I certify that {studentName} has completed the ground and flight training that 14 CFR §§ 61.107(b) and 61.109 require. Under § 61.103(f), I find the applicant prepared for the {testName} practical test.",
+    validity: { kind: "none" },
+    supersessionGroup: "privatePracticalTest",
+    scopeFields: ["testName"],
+    requiredGroups: ["practicalTestPrerequisites"],
+    retentionCategory: "practicalTest",
+    hint: "The applicant also needs checkride prerequisites (A.1), and A.2 if any knowledge test questions were missed. Check the logbook for 3 hours of preparation in the 2 calendar months before the month of the test.",
+  },
+];

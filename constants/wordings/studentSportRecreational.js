@@ -1,0 +1,27 @@
+export const STUDENT_SPORT_RECREATIONAL_WORDINGS = [
+  {
+    code: "soloControlledAirspace",
+    acNumber: "A.15",
+    title: "Sport or recreational student: solo in Class B, C or D",
+    citations: ["14 CFR 61.94(a)"],
+    body: "I certify that I have given {studentName} the ground and flight training that 14 CFR § 61.94(a) requires. The training was completed on {trainingDate}. I find the student proficient to fly solo in the {airspace} airspace, and I authorize solo operations at {airport}. Limitations: {limitations}.",
+    validity: { kind: "days", periodCount: 90, anchorField: "trainingDate", citation: "61.94(a)(4)" },
+    supersessionGroup: "soloControlledAirspace",
+    scopeFields: ["airspace", "airport"],
+    requiredGroups: ["soloFlight"],
+    retentionCategory: "solo",
+  },
+  {
+    code: "soloToweredAirport",
+    acNumber: "A.16",
+    title: "Sport or recreational student: solo at a towered or Class B, C or D airport",
+    citations: ["14 CFR 61.94(a)", "14 CFR 91.131(b)(1)"],
+    body: "I certify that I have given {studentName} the ground and flight training that 14 CFR § 61.94(a) requires. The training was completed on {trainingDate}. For the purposes of that paragraph and, where it applies, § 91.131(b)(1), I find the student proficient to fly solo to, from and at {airport}. Limitations: {limitations}.",
+    validity: { kind: "days", periodCount: 90, anchorField: "trainingDate", citation: "61.94(a)(5)" },
+    supersessionGroup: "soloToweredAirport",
+    scopeFields: ["airport"],
+    requiredGroups: ["soloFlight"],
+    retentionCategory: "solo",
+    hint: "The rule sets 90 days for airports in Class B, C or D airspace. To be cautious, the same limit is applied to a towered airport in Class E or G.",
+  },
+];
