@@ -1,0 +1,37 @@
+const NODE_ESM_PACKAGES = ["@noble", "@scure", "expo/virtual"];
+const NATIVE_ESM_PACKAGES = [
+  ...NODE_ESM_PACKAGES,
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@expo",
+  "expo",
+  "@shopify/flash-list",
+  "standard-navigation",
+];
+
+const nodeProject = {
+  testEnvironment: "node",
+  transformIgnorePatterns: [`/node_modules/(?!${NODE_ESM_PACKAGES.join("|")})`],
+};
+
+const nativeProject = {
+  preset: "jest-expo/ios",
+  resolver: "react-native-worklets/jest/resolver.js",
+  setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/setUpNativeTests.js"],
+  transformIgnorePatterns: [`/node_modules/(?!${NATIVE_ESM_PACKAGES.join("|")})`],
+  moduleNameMapper: { "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src/index.tsx" },
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...nodeProject, displayName: "logic", testMatch: ["<rootDir>/test/{constants,domain,services}/**/*.test.js"] },
+    {
+      ...nativeProject,
+      displayName: "native",
+      testMatch: ["<rootDir>/test/{acceptance,adapters,app,components}/**/*.test.js"],
+    },
+  ],
+};
