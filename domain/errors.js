@@ -1,0 +1,8 @@
+/** An error that callers tell apart by code. The debug log records the code and never the message. */
+export class AppError extends Error {
+  constructor(code, message, options) {
+    super(message, options);
+    this.name = "AppError";
+    this.code = code;
+  }
+}
