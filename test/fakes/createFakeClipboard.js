@@ -1,0 +1,10 @@
+export function createFakeClipboard() {
+  const copiedTexts = [];
+  return {
+    async copyText(text) {
+      copiedTexts.push(text);
+    },
+
+    copiedTexts,
+  };
+}

@@ -1,0 +1,10 @@
+export function createFakeSplashScreen() {
+  let isHidden = false;
+  return {
+    hide() {
+      isHidden = true;
+    },
+
+    isHidden: () => isHidden,
+  };
+}
