@@ -15,6 +15,7 @@ import { createFakeMediaStore } from "./createFakeMediaStore";
 import { createFakeNetwork } from "./createFakeNetwork";
 import { createFakeNotifications } from "./createFakeNotifications";
 import { createFakePrinter } from "./createFakePrinter";
+import { createFakeSecureStorage } from "./createFakeSecureStorage";
 import { createFakeShare } from "./createFakeShare";
 import { createFakeSplashScreen } from "./createFakeSplashScreen";
 import { createFakeStorage } from "./createFakeStorage";
@@ -43,7 +44,7 @@ export function createFakeAdapters({ now = DEFAULT_NOW, files = createFakeFiles(
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     printer: createFakePrinter(files),
-    secureStorage: createFakeStorage(),
+    secureStorage: createFakeSecureStorage(),
     share: createFakeShare(files),
     splashScreen: createFakeSplashScreen(),
     storage: createFakeStorage(),
