@@ -1,7 +1,7 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier/flat");
 const jestPlugin = require("eslint-plugin-jest");
-const { defineConfig, globalIgnores } = require("eslint/config");
 const globals = require("globals");
 
 /** A layer may import only the layers that follow it. */
@@ -35,6 +35,10 @@ const HERMES_MISSING_PROPERTIES = [
 const ITERATOR_HELPER_SELECTOR =
   "MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]" +
   "[object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name='Object'])";
+/** A computed message could put personal data in the debug log. */
+const DYNAMIC_LOG_MESSAGE_SELECTOR =
+  "CallExpression:matches([callee.object.name='log'], [callee.object.property.name='log'])" +
+  "[callee.property.name=/^(info|warn|error)$/][arguments.0.type!='Literal']";
 
 module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "build/", "coverage/", "android/", "ios/"]),
@@ -60,7 +64,11 @@ module.exports = defineConfig([
         "error",
         ...HERMES_MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
       ],
-      "no-restricted-syntax": ["error", { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE }],
+      "no-restricted-syntax": [
+        "error",
+        { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
+        { selector: DYNAMIC_LOG_MESSAGE_SELECTOR, message: "A log message must be a string literal." },
+      ],
     },
   },
   {

@@ -11,7 +11,8 @@ function defineSchema(ownFields) {
   const fields = { id: KEY, ...ownFields, deleted: BOOLEAN };
   const fieldNames = Object.keys(fields);
   const defaults = Object.fromEntries(fieldNames.map((fieldName) => [fieldName, fields[fieldName].defaultValue]));
-  return { fields, fieldNames, defaults };
+  const keyFieldNames = fieldNames.filter((fieldName) => fields[fieldName].isKey);
+  return { fields, fieldNames, keyFieldNames, defaults };
 }
 
 export const RECORD_SCHEMAS = {
@@ -39,5 +40,12 @@ export function findInvalidField(recordType, record) {
   return (
     fieldNames.find((fieldName) => !fields[fieldName].isValid(record[fieldName])) ??
     Object.keys(record).find((fieldName) => !Object.hasOwn(fields, fieldName))
+  );
+}
+
+/** Returns the id of record and the ids of its parents. */
+export function pickKeyFields(recordType, record) {
+  return Object.fromEntries(
+    RECORD_SCHEMAS[recordType].keyFieldNames.map((fieldName) => [fieldName, record[fieldName]]),
   );
 }

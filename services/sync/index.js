@@ -1,0 +1,3 @@
+export function createSyncService() {
+  return { start: () => () => {}, syncNow: async () => {} };
+}
