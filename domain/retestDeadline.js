@@ -1,0 +1,60 @@
+import { RATINGS_BY_ID } from "../constants/ratings";
+import { addDaysToDate, getCalendarMonthsEnd } from "./dates";
+import { getKnowledgeTestExpiryDate, listGoverningKnowledgeTests } from "./status/knowledgeTestStatus";
+import { compareEvents, getEventDate } from "./status/testEvents";
+import { compareStrings } from "./text";
+
+/** 14 CFR 61.43(f). */
+const CREDIT_DAY_COUNT = 60;
+/** 14 CFR 61.39(g). */
+const INCREMENT_MONTH_COUNT = 2;
+
+/** Returns the checkrides for ratingId that have a result, oldest first. */
+function listAttempts(events, ratingId) {
+  return events
+    .filter((event) => event.type === "checkride" && event.rating === ratingId && event.result !== "pending")
+    .sort(compareEvents);
+}
+
+/** Returns the last checkride with a result for the same rating before checkride, or undefined. */
+export function findPreviousAttempt(events, checkride) {
+  return listAttempts(events, checkride.rating).findLast((attempt) => compareEvents(attempt, checkride) < 0);
+}
+
+function getCreditEndDate(attempt) {
+  return addDaysToDate(getEventDate(attempt), CREDIT_DAY_COUNT);
+}
+
+/** Returns the attempt that began the test. An attempt after the previous one's deadline begins a new test. */
+function findFirstAttempt(events, attempt) {
+  const previousAttempt = findPreviousAttempt(events, attempt);
+  if (!previousAttempt || previousAttempt.result === "pass") return attempt;
+  const { date, firstAttempt } = calculateDeadline(events, previousAttempt);
+  return getEventDate(attempt) <= date ? firstAttempt : attempt;
+}
+
+function calculateDeadline(events, attempt) {
+  const firstAttempt = findFirstAttempt(events, attempt);
+  const knowledgeTests = RATINGS_BY_ID[attempt.rating]?.requiresKnowledgeTest
+    ? listGoverningKnowledgeTests(events, attempt.rating, getEventDate(attempt))
+    : [];
+  const [earliestLimit] = [
+    { reason: "credit", date: getCreditEndDate(attempt) },
+    { reason: "increments", date: getCalendarMonthsEnd(getEventDate(firstAttempt), INCREMENT_MONTH_COUNT) },
+    ...knowledgeTests.map((test) => ({ reason: "knowledgeTest", date: getKnowledgeTestExpiryDate(test) })),
+  ].sort((left, right) => compareStrings(left.date, right.date));
+  return { ...earliestLimit, attempt, firstAttempt, firstCreditEndDate: getCreditEndDate(firstAttempt) };
+}
+
+/**
+ * Returns { date, reason, attempt, firstAttempt, firstCreditEndDate }: the last day to finish the failed or discontinued
+ * test that event is, or that event is scheduled to finish. reason is "credit", "increments" or "knowledgeTest".
+ * Returns null for any other event, and once a later attempt has a result.
+ */
+export function findRetestDeadline({ events }, event) {
+  if (event.type !== "checkride") return null;
+  const attempt = event.result === "pending" ? findPreviousAttempt(events, event) : event;
+  if (!attempt || attempt.result === "pass") return null;
+  const hasLaterAttempt = listAttempts(events, event.rating).some((other) => compareEvents(other, attempt) > 0);
+  return hasLaterAttempt ? null : calculateDeadline(events, attempt);
+}

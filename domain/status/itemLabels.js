@@ -1,0 +1,59 @@
+import { RATINGS_BY_ID } from "../../constants/ratings";
+import { formatShortDate } from "../dates";
+import { joinDetails } from "../text";
+import { getEndorsementRating, PREPARATION_GROUP, PROFICIENCY_CHECK_GROUP, SOLO_GROUP } from "./scope";
+
+const GROUP_NAMES = {
+  [SOLO_GROUP]: "Solo",
+  [PREPARATION_GROUP]: "Checkride preparation",
+  [PROFICIENCY_CHECK_GROUP]: "Instrument currency",
+  soloCrossCountryFlight: "Cross-country flight",
+};
+
+const DOCUMENT_NAMES = {
+  medical: "Medical",
+  studentPilotCert: "Temporary certificate",
+  logbookPage: "Logbook page",
+  endorsement: "Endorsement copy",
+  other: "Document",
+};
+
+/** Examples: "Solo", "Medical". */
+export function getItemName({ sourceType, record }) {
+  switch (sourceType) {
+    case "endorsement":
+      return GROUP_NAMES[record.supersessionGroup] ?? record.title;
+    case "document":
+      return DOCUMENT_NAMES[record.type];
+    case "knowledgeTest":
+      return "Knowledge test";
+    default:
+      return record.certExpiryKind === "expiration" ? "Instructor certificate" : "Recent experience";
+  }
+}
+
+/** Returns what tells the item apart from others of its name: its aircraft, airspace, airport or rating. */
+function getItemQualifier({ sourceType, record }) {
+  if (sourceType === "knowledgeTest") return RATINGS_BY_ID[record.rating]?.label;
+  if (sourceType !== "endorsement") return null;
+  const { makeModel, airspace, airport } = record.values;
+  if (record.scopeFields.includes("makeModel")) return makeModel;
+  return airspace || airport || RATINGS_BY_ID[getEndorsementRating(record)]?.label;
+}
+
+/** Example: "Solo • Cessna 172S". */
+export function getItemTitle(item) {
+  return joinDetails(getItemName(item), getItemQualifier(item));
+}
+
+export function getItemVerb({ record, status }) {
+  if (status === "expired") return "expired";
+  return record.supersessionGroup === PROFICIENCY_CHECK_GROUP ? "may end" : "ends";
+}
+
+/** Examples: "Solo in Cessna 172S ends May 30", "Medical expired Apr 30". */
+export function describeItem(item, today) {
+  const qualifier = getItemQualifier(item);
+  const suffix = item.record.supersessionGroup === SOLO_GROUP ? ` in ${qualifier}` : ` (${qualifier})`;
+  return `${getItemName(item)}${qualifier ? suffix : ""} ${getItemVerb(item)} ${formatShortDate(item.expiresAt, today)}`;
+}

@@ -1,0 +1,37 @@
+import { compareEventsByTime } from "./events";
+import { isAlert } from "./status/dateStatus";
+import { compareExpiryItems, getInstructorExpiryItem } from "./status/expiryItems";
+import { isEventFlagged } from "./studentSummary";
+import { compareStrings } from "./text";
+
+function compareStageChecks(left, right) {
+  return compareStrings(left.neededStageCheck.sinceDate ?? "", right.neededStageCheck.sinceDate ?? "");
+}
+
+/**
+ * Returns the sections of the Upcoming tab, each most urgent first, from the results of summarizeStudent.
+ * attentionCount counts every row except the scheduled events that are not flagged.
+ */
+export function buildUpcoming(summaries, instructor, today, now) {
+  const instructorItem = getInstructorExpiryItem(instructor, today);
+  const alerts = summaries.flatMap((summary) => summary.expiryAlerts).sort(compareExpiryItems);
+  const pendingEvents = summaries
+    .flatMap((summary) => summary.pendingEvents)
+    .sort((left, right) => compareEventsByTime(left.event, right.event));
+  const nowInstant = now.toISOString();
+
+  const instructorAlerts = instructorItem && isAlert(instructorItem) ? [instructorItem] : [];
+  const stageChecks = summaries.filter((summary) => summary.neededStageCheck).sort(compareStageChecks);
+  const awaitingResult = pendingEvents.filter(({ event }) => event.at <= nowInstant);
+  const scheduled = pendingEvents.slice(awaitingResult.length);
+  const flaggedCount = scheduled.filter(isEventFlagged).length;
+  return {
+    instructorAlerts,
+    expired: alerts.filter(({ status }) => status === "expired"),
+    expiring: alerts.filter(({ status }) => status === "expiring"),
+    stageChecks,
+    awaitingResult,
+    scheduled,
+    attentionCount: instructorAlerts.length + alerts.length + stageChecks.length + awaitingResult.length + flaggedCount,
+  };
+}
