@@ -16,10 +16,15 @@ export function listGateEvents(events, gateItemId) {
     .sort(compareEventsByTime);
 }
 
+/** Returns the earliest passed stage check recorded for gateItemId, or null. */
+export function findGatePass(events, gateItemId) {
+  return listGateEvents(events, gateItemId).find((event) => event.result === "pass") ?? null;
+}
+
 /**
- * Returns { gateItem, stage, remainingItemCount, sinceDate, isPassed, latestEvent } for each gate, in template order.
+ * Returns { gateItem, stage, remainingItemCount, sinceDate, passEvent, latestEvent } for each gate, in template order.
  * remainingItemCount counts the incomplete items before the gate, and sinceDate is the latest completion date before it.
- * Only a passed stage check sets isPassed; marking the gate item complete does not.
+ * Marking the gate item complete is not a pass, and leaves passEvent null.
  */
 export const listGateStatuses = memoizeByObject((studentRecords, template) => {
   if (listGateItems(template).length === 0) return [];
@@ -29,14 +34,13 @@ export const listGateStatuses = memoizeByObject((studentRecords, template) => {
   let sinceDate = null;
   for (const item of template.items) {
     if (item.stageGate) {
-      const events = listGateEvents(studentRecords.events, item.id);
       gateStatuses.push({
         gateItem: item,
         stage: gateStatuses.length + 1,
         remainingItemCount,
         sinceDate,
-        isPassed: events.some((event) => event.result === "pass"),
-        latestEvent: events.at(-1) ?? null,
+        passEvent: findGatePass(studentRecords.events, item.id),
+        latestEvent: listGateEvents(studentRecords.events, item.id).at(-1) ?? null,
       });
     }
     const progress = progressByItemId.get(item.id);
@@ -54,7 +58,7 @@ export function findNeededStageCheck(studentRecords, template) {
 
 /** Returns the status of the first gate without a passed stage check, or null. */
 export function findCurrentGateStatus(studentRecords, template) {
-  return listGateStatuses(studentRecords, template).find((gateStatus) => !gateStatus.isPassed) ?? null;
+  return listGateStatuses(studentRecords, template).find((gateStatus) => !gateStatus.passEvent) ?? null;
 }
 
 /** Returns the stage that the student is working on; null when template has no gate or every gate is passed. */

@@ -1,4 +1,4 @@
-import { listGateEvents } from "../stageGates";
+import { findGatePass } from "../stageGates";
 import { listEarlierTraining } from "./earlierTraining";
 import { matchItems } from "./matching";
 import { indexItemProgress, isCompleteOrAnnotated } from "./progress";
@@ -45,13 +45,12 @@ export function previewReassignment(studentRecords, previousTemplate, nextTempla
   const sourceIds = new Set(sourceIdsByTargetId.values());
   const progressByItemId = indexItemProgress(studentRecords.itemProgress);
   const isComplete = (itemId) => progressByItemId.get(itemId)?.complete;
-  const isPassed = (itemId) => listGateEvents(studentRecords.events, itemId).some((event) => event.result === "pass");
 
   const nextItems = nextTemplate?.items ?? [];
   const earlierTraining = listEarlierTraining(studentRecords, nextTemplate);
   return {
     completedItemCount: nextItems.filter(({ id }) => isComplete(id) || isComplete(sourceIdsByTargetId.get(id))).length,
-    transferredPassCount: [...sourceIds].filter(isPassed).length,
+    transferredPassCount: [...sourceIds].filter((id) => findGatePass(studentRecords.events, id)).length,
     earlierItemCount: earlierTraining.filter((progress) => !sourceIds.has(progress.templateItemId)).length,
   };
 }
