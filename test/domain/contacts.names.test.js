@@ -1,0 +1,201 @@
+import * as fc from "fast-check";
+import { parseContact } from "../../domain/contacts";
+
+const PROPERTY_OPTIONS = { seed: 61, numRuns: 300 };
+
+/** Returns "first|middle|last". */
+function parseNameFields(contact) {
+  const { firstName, middleName, lastName } = parseContact(contact);
+  return [firstName, middleName, lastName].join("|");
+}
+
+const DISPLAY_NAME_CASES = {
+  "plain names": [
+    ["Maya Okafor", "Maya||Okafor"],
+    ["  Maya \u00a0 T.\tOkafor ", "Maya|T.|Okafor"],
+    ["Mary-Kate O’Brien-Smith", "Mary-Kate||O’Brien-Smith"],
+    ["D'Arcy O'Neil", "D'Arcy||O'Neil"],
+    ["J.R. Ewing", "J.R.||Ewing"],
+    ["JR Smith", "JR||Smith"],
+    ["john e smith", "john|e|smith"],
+    ["maya_okafor", "maya||okafor"],
+    ["John & Jane Smith", "John||Smith"],
+    ["John Smith and Jane Doe", "John||Smith"],
+  ],
+  "titles and ranks": [
+    ["Dr. Priya Nair", "Priya||Nair"],
+    ["Dr.Priya Nair", "Priya||Nair"],
+    ["MRS PRIYA NAIR", "PRIYA||NAIR"],
+    ["Lt. Col. Tom Varga", "Tom||Varga"],
+    ["2nd Lt Tom Varga", "Tom||Varga"],
+    ["Major Tom Varga", "Tom||Varga"],
+    ["Major Applewhite", "Major||Applewhite"],
+    ["Capt. Varga", "||Varga"],
+    ["Mr. and Mrs. Tom Varga", "Tom||Varga"],
+    ["Md Rahman", "Md||Rahman"],
+  ],
+  suffixes: [
+    ["Tom Varga Jr.", "Tom||Varga"],
+    ["Tom Varga, III", "Tom||Varga"],
+    ["Tom Varga, Jr., M.D., Ph.D.", "Tom||Varga"],
+    ["Tom Varga CFI MEI", "Tom||Varga"],
+    ["Col. Tom Varga, USAF, Ret.", "Tom||Varga"],
+    ["Tom Varga, D.O.", "Tom||Varga"],
+    ["Kevin Minh Do", "Kevin|Minh|Do"],
+    ["KEVIN MINH DO", "KEVIN|MINH|DO"],
+    ["Dr. Yo-Yo MA", "Yo-Yo||MA"],
+  ],
+  "surname first": [
+    ["Okafor, Maya", "Maya||Okafor"],
+    ["Okafor,Maya T.", "Maya|T.|Okafor"],
+    ["Okafor, Maya V.", "Maya|V.|Okafor"],
+    ["de la Cruz, Ana", "Ana||de la Cruz"],
+    ["Varga Jr., Dr. Tom", "Tom||Varga"],
+    ["Varga, Tom, Jr.", "Tom||Varga"],
+    ["Ewing, J.R.", "J.R.||Ewing"],
+    ["Vance, JD", "JD||Vance"],
+    ["Pastor, Luis", "Luis||Pastor"],
+    ["Maya Okafor,", "Maya||Okafor"],
+  ],
+  particles: [
+    ["Ana María de la Cruz", "Ana|María|de la Cruz"],
+    ["Pieter van der Berg", "Pieter||van der Berg"],
+    ["Gerard van 't Hof", "Gerard||van 't Hof"],
+    ["Dick Van Dyke", "Dick||Van Dyke"],
+    ["Van Morrison", "Van||Morrison"],
+    ["al smith", "al||smith"],
+    ["Omar bin Khalid al Farsi", "Omar||bin Khalid al Farsi"],
+    ["Jill St. John", "Jill||St. John"],
+    ["José Ortega y Gasset", "José||Ortega y Gasset"],
+    ["de la Cruz", "||de la Cruz"],
+  ],
+  "nicknames and notes": [
+    ['Pete "Maverick" Mitchell', "Pete||Mitchell"],
+    ["Pete “The Mav” Mitchell", "Pete||Mitchell"],
+    ["Pete 'Mav' O'Neil", "Pete||O'Neil"],
+    ["Maya (Tuesdays (AM)) Okafor [C172]", "Maya||Okafor"],
+    ["Maya Okafor (student", "Maya||Okafor"],
+    ["Maya Okafor - discovery flight", "Maya||Okafor"],
+    ["Maya Okafor—Skyways Aviation", "Maya||Okafor"],
+    ["Maya Okafor | KPAO", "Maya||Okafor"],
+    ["Student: Maya Okafor", "Maya||Okafor"],
+    ["PPL - Maya Okafor", "Maya||Okafor"],
+    ["Maya Okafor student pilot", "Maya||Okafor"],
+    ["Maya Okafor, flight student", "Maya||Okafor"],
+    ["Maya Okafor N172SP", "Maya||Okafor"],
+  ],
+  "emoji and invisible marks": [
+    ["✈️ Maya Okafor 🛩️", "Maya||Okafor"],
+    ["Maya👩🏽‍✈️Okafor", "Maya||Okafor"],
+    ["Maya Okafor 🇳🇬🏴󠁧󠁢󠁳󠁣󠁴󠁿1️⃣", "Maya||Okafor"],
+    ["*Maya Okafor* :)", "Maya||Okafor"],
+    ["\u202aMaya\u200e Okafor\u202c", "Maya||Okafor"],
+  ],
+  "other scripts": [
+    ["王伟", "伟||王"],
+    ["李小龙先生", "小龙||李"],
+    ["欧阳修", "修||欧阳"],
+    ["山田\u3000太郎", "太郎||山田"],
+    ["岡本太郎", "太郎||岡本"],
+    ["森さくら", "さくら||森"],
+    ["ジョン・スミス", "ジョン||スミス"],
+    ["김민수", "민수||김"],
+    ["Nguyễn Văn An", "An|Văn|Nguyễn"],
+    ["Иван Петров", "Иван||Петров"],
+    ["\u200fדוד כהן\u200f", "דוד||כהן"],
+    ["علی حسن\u200cزاده", "علی||حسن\u200cزاده"],
+    ["प्रिया शर्मा", "प्रिया||शर्मा"],
+  ],
+  "incomplete names": [
+    ["Maya", "Maya||"],
+    ["Maya PPL", "Maya||"],
+    ["Skyways Aviation, LLC", "||"],
+    ["Bay Flying Club", "||"],
+    ["+1 (555) 010-0142", "||"],
+    ["maya@example.com", "||"],
+    ["🛩️", "||"],
+  ],
+};
+
+describe.each(Object.entries(DISPLAY_NAME_CASES))("%s", (_, cases) => {
+  test.each(cases)("splits the display name %j", (name, expected) => {
+    expect(parseNameFields({ name })).toBe(expected);
+  });
+
+  test.each(cases)("splits %j in the first-name field", (firstName, expected) => {
+    expect(parseNameFields({ firstName })).toBe(expected);
+  });
+});
+
+test.each([
+  [{ firstName: "Ana María", lastName: "de la Cruz", name: "Dr. Ana María de la Cruz" }, "Ana María||de la Cruz"],
+  [{ firstName: "Major", middleName: "Van", lastName: "Do" }, "Major|Van|Do"],
+  [{ firstName: "伟", lastName: "王", name: "王伟" }, "伟||王"],
+  [{ firstName: "Maya", middleName: "T." }, "Maya|T.|"],
+  [{ lastName: "García López" }, "||García López"],
+  [{ firstName: "Maya", lastName: "Okafor", contactType: "company", company: "Skyways" }, "Maya||Okafor"],
+])("keeps the structured name %j", (contact, expected) => {
+  expect(parseNameFields(contact)).toBe(expected);
+});
+
+test.each([
+  { firstName: "\u200eMaya ✈️", lastName: "Okafor (student)" },
+  { firstName: "Maya", middleName: "Okafor", lastName: "✈️" },
+  { firstName: "Maya Okafor", lastName: "(student)" },
+  { firstName: "Maya Okafor", middleName: "(flight", lastName: "student)" },
+  { firstName: "Maya Okafor", middleName: "-", lastName: "Tuesdays" },
+])("drops the decoration from the structured name %j", (contact) => {
+  expect(parseNameFields(contact)).toBe("Maya||Okafor");
+});
+
+test.each([
+  { name: "Blue Yonder", company: "Blue Yonder" },
+  { name: "Blue Yonder", contactType: "company" },
+  { company: "Blue Yonder" },
+  { name: null, firstName: null, lastName: null },
+])("finds no person's name in %j", (contact) => {
+  expect(parseNameFields(contact)).toBe("||");
+});
+
+test.each([
+  [{ name: "Tom Varga, Jr., MD" }, "Jr."],
+  [{ firstName: "Tom", lastName: "Varga", nameSuffix: "III, CFI" }, "III"],
+  [{ firstName: "Tom", lastName: "Varga", nameSuffix: "PhD" }, ""],
+])("returns the generational suffix of %j", (contact, expected) => {
+  expect(parseContact(contact).nameSuffix).toBe(expected);
+});
+
+test("parses a decorated name like the clean name", () => {
+  const decoratedNameParts = fc.record({
+    firstName: fc.constantFrom("Maya", "José", "Mary-Kate", "Иван", "Al"),
+    lastName: fc.constantFrom("Okafor", "de la Cruz", "O'Neil", "van der Berg", "Müller"),
+    isSurnameFirst: fc.boolean(),
+    title: fc.constantFrom("", "Dr.", "Capt", "Lt. Col."),
+    suffix: fc.constantFrom("", "Jr.", ", MD", "CFI"),
+    note: fc.constantFrom("", "(student)", "[KPAO]", "- Tuesdays", '"Ace"'),
+    decoration: fc.constantFrom("", "✈️", "👨‍👩‍👧", "🇺🇸", "\u200f", "\ufeff"),
+    space: fc.constantFrom(" ", "  ", "\u00a0", "\t"),
+  });
+  fc.assert(
+    fc.property(decoratedNameParts, (parts) => {
+      const { firstName, lastName, title, decoration } = parts;
+      const nameWords = parts.isSurnameFirst ? [`${lastName},`, title, firstName] : [title, firstName, lastName];
+      const name = [decoration, ...nameWords, parts.suffix, parts.note, decoration].join(parts.space);
+      expect(parseNameFields({ name })).toBe(`${firstName}||${lastName}`);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test("returns trimmed names without emoji or direction marks for any text", () => {
+  const text = fc.option(fc.oneof(fc.string(), fc.string({ unit: "grapheme" }), fc.string({ unit: "binary" })));
+  fc.assert(
+    fc.property(fc.record({ name: text, firstName: text, lastName: text }, { requiredKeys: [] }), (contact) => {
+      const { firstName, middleName, lastName } = parseContact(contact);
+      for (const name of [firstName, middleName, lastName]) {
+        expect(name).not.toMatch(/^\s|\s$|\p{Extended_Pictographic}|\p{Bidi_Control}/u);
+      }
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
