@@ -2,8 +2,14 @@ import { EVENT_TYPE_LABELS } from "../constants/labels";
 import { toLocalDate } from "./dates";
 import { compareStrings } from "./text";
 
+/** Prefers the date saved with the event, so that a change of time zone never moves a period that counts from it. */
+export function getEventDate(event) {
+  return event.localDate ?? toLocalDate(event.at);
+}
+
+/** Orders oldest first. */
 export function compareEventsByTime(left, right) {
-  return compareStrings(left.at, right.at);
+  return compareStrings(left.at, right.at) || compareStrings(left.id, right.id);
 }
 
 /** Returns the earliest pending event that falls on today or later, or null. */

@@ -20,10 +20,10 @@ export const PRIVATE_PART_141_TEMPLATE = createTemplate({
   rows: [
     ["enrollment", REGULATORY, "Enrolled in the private course", "§ 141.101"],
     ...PRE_SOLO_ROWS,
-    ["stage-1", STAGE_GATE, "Stage 1 check"],
+    ["stage-1", STAGE_GATE, "Stage 1 check", "Part 141 App. B"],
     ...FIRST_SOLO_ROWS,
     ...DUAL_CROSS_COUNTRY_ROWS,
-    ["stage-2", STAGE_GATE, "Stage 2 check"],
+    ["stage-2", STAGE_GATE, "Stage 2 check", "Part 141 App. B"],
     ...SOLO_CROSS_COUNTRY_ROWS,
     ["long-solo-xc", FLIGHT_LESSON, "100 NM solo cross-country", "Part 141 App. B"],
     ["solo-hours", REGULATORY, "5 hours of solo flight", "Part 141 App. B"],
@@ -32,7 +32,7 @@ export const PRIVATE_PART_141_TEMPLATE = createTemplate({
     // Not shared with Part 61: these hours must be within 60 days of the test, not 2 calendar months.
     ["preparation-hours", REGULATORY, "3 hours of private prep within 60 days", "Part 141 App. B"],
     ["total-hours", REGULATORY, "35 hours of flight training", "Part 141 App. B"],
-    ["stage-3", STAGE_GATE, "Stage 3 check"],
+    ["stage-3", STAGE_GATE, "Stage 3 check", "Part 141 App. B"],
     ["end-of-course-test", REGULATORY, "Private end-of-course test passed", "Part 141 App. B"],
     ["graduation", REGULATORY, "Private course graduation certificate", "§ 61.71(a)"],
     ...CHECKRIDE_ROWS,
