@@ -1,0 +1,38 @@
+const PENDING_TARGET_PREFERENCE = "pendingPhotoTarget";
+
+/** Opens the system camera or photo library. Android may kill the app meanwhile, so the target is persisted first. */
+export function createPhotoPickerService({ adapters: { imagePicker }, preferences, log }) {
+  /** A failed write only disables recovery, so it does not block the picker. */
+  function setPendingTarget(target) {
+    return preferences
+      .set(PENDING_TARGET_PREFERENCE, target)
+      .catch((error) => log.warn("Pending photo target write failed", { error }));
+  }
+
+  /** source is "camera" or "library". target is any JSON value that says what the photo is for. */
+  async function pickPhoto(source, target) {
+    await setPendingTarget(target);
+    try {
+      return await (source === "camera" ? imagePicker.takePhoto() : imagePicker.chooseFromLibrary());
+    } finally {
+      await setPendingTarget(null);
+    }
+  }
+
+  /** Resolves, once, with the { uri, target } of a photo picked while the app was killed; otherwise with null. */
+  async function recoverPhoto() {
+    const target = preferences.get(PENDING_TARGET_PREFERENCE);
+    if (!target) return null;
+    try {
+      const result = await imagePicker.getPendingResult();
+      return result.status === "picked" ? { uri: result.uri, target } : null;
+    } catch (error) {
+      log.warn("Photo recovery failed", { error });
+      return null;
+    } finally {
+      await setPendingTarget(null);
+    }
+  }
+
+  return { pickPhoto, recoverPhoto };
+}
