@@ -1,3 +1,42 @@
-export function createPurgeService() {
-  return { start: () => () => {} };
+import { getPurgeDate } from "../domain/students/retention";
+
+/** Once started, purges deleted students whose 30 days have ended: at launch, at midnight and on foreground. */
+export function createPurgeService({ store, calendar, log, media, sync }) {
+  function listDueStudentIds() {
+    const today = calendar.getToday();
+    return store
+      .listDeletedStudentRecords()
+      .filter(({ student }) => getPurgeDate(student) <= today)
+      .map(({ student }) => student.id);
+  }
+
+  /** Checks again inside the write queue, because a restore may be queued ahead of the purge. */
+  function purgeStudentIfDue(studentId) {
+    return store.edit((transaction) => {
+      if (listDueStudentIds().includes(studentId)) transaction.purgeStudent(studentId);
+    });
+  }
+
+  /** Never rejects. The next run retries after a failure. */
+  async function purgeDueStudents() {
+    try {
+      if (listDueStudentIds().length === 0) return;
+      // Sync can bring back the records of a student restored on another device, but not the images.
+      await sync.syncNow();
+      const studentIds = listDueStudentIds();
+      for (const studentId of studentIds) await purgeStudentIfDue(studentId);
+      await media.removeUnreferencedImages();
+      log.info("Purged deleted students", { studentCount: studentIds.length });
+    } catch (error) {
+      log.error("Failed to purge deleted students", { error });
+    }
+  }
+
+  return {
+    purgeDueStudents,
+    start() {
+      purgeDueStudents();
+      return calendar.subscribe(purgeDueStudents);
+    },
+  };
 }

@@ -1,6 +1,7 @@
 import { normalizeLine } from "../text";
 
-const LINE_BREAK = /[\r\n\v\f\u0085\u2028\u2029]/;
+/** Any control character except a tab, and the Unicode line and paragraph separators. */
+const LINE_BREAK = /(?!\t)[\p{Cc}\u2028\u2029]/u;
 /** Includes the private-use characters of Word's Symbol and Wingdings bullets. */
 const SYMBOL_BULLET = /^(?:[•‣⁃∙·→⇒\u25a0-\u25ff☐-☒★☆✅✓✔❖➢➤\uf000-\uf0ff]\ufe0f?|\[[ xX]?\]) ?/;
 /** Not before a digit or another sign, as in "-10° pitch" and "+/- 100 feet". */

@@ -25,7 +25,7 @@ test.each([
   expect(parseList(TITLES.map(formatLine).join("\n"))).toEqual(TITLES);
 });
 
-test.each(["\r\n", "\r", "\n \n\n", "\u2028", "\n-----\n"])("splits lines at %j", (separator) => {
+test.each(["\r\n", "\r", "\n \n\n", "\u2028", "\0\n", "\n-----\n"])("splits lines at %j", (separator) => {
   expect(parseList(TITLES.join(separator) + separator)).toEqual(TITLES);
 });
 
