@@ -22,7 +22,8 @@ export function createPurgeService({ store, calendar, log, media, sync }) {
     try {
       if (listDueStudentIds().length === 0) return;
       // Sync can bring back the records of a student restored on another device, but not the images.
-      await sync.syncNow();
+      const hasSynced = await sync.syncNow();
+      if (!hasSynced && sync.getStatus().isKeyLinked) return;
       const studentIds = listDueStudentIds();
       for (const studentId of studentIds) await purgeStudentIfDue(studentId);
       await media.removeUnreferencedImages();
