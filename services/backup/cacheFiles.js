@@ -1,0 +1,38 @@
+const PREFERENCE_NAME = "backupCacheFiles";
+/** Android reports a share as finished before the receiving app has read the file, so an archive is kept for a while. */
+const ARCHIVE_RETENTION_MS = 24 * 60 * 60 * 1000;
+
+/**
+ * Tracks the large files that backup and restore put in the cache, so that they are removed even after the app was
+ * killed. kind is "archive" for a written backup and "picked" for the document picker's copy. No method rejects.
+ */
+export function createCacheFiles({ adapters: { files, clock }, preferences, log }) {
+  const listTrackedFiles = () => preferences.get(PREFERENCE_NAME) ?? [];
+  const logFailure = (error) => log.warn("Backup cache maintenance failed", { error });
+
+  async function removeUris(uris) {
+    if (uris.length === 0) return;
+    await Promise.all(uris.map((uri) => files.removeFile(uri).catch(logFailure)));
+    const remainingFiles = listTrackedFiles().filter((file) => !uris.includes(file.uri));
+    await preferences.set(PREFERENCE_NAME, remainingFiles).catch(logFailure);
+  }
+
+  function removeMatchingFiles(isObsolete) {
+    const obsoleteFiles = listTrackedFiles().filter(isObsolete);
+    return removeUris(obsoleteFiles.map((file) => file.uri));
+  }
+
+  const isExpired = (file) => clock.getNow().getTime() - file.createdAtMs > ARCHIVE_RETENTION_MS;
+
+  return {
+    async trackFile(kind, uri) {
+      const otherFiles = listTrackedFiles().filter((file) => file.uri !== uri);
+      const file = { kind, uri, createdAtMs: clock.getNow().getTime() };
+      await preferences.set(PREFERENCE_NAME, [...otherFiles, file]).catch(logFailure);
+    },
+    removeFile: (uri) => removeUris([uri]),
+    removeArchives: () => removeMatchingFiles((file) => file.kind === "archive"),
+    /** For use at launch, when no restore is in progress. */
+    removeLeftoverFiles: () => removeMatchingFiles((file) => file.kind === "picked" || isExpired(file)),
+  };
+}

@@ -1,0 +1,23 @@
+import { AppError } from "../../domain/errors";
+
+/**
+ * Returns completeStep(), which a long operation awaits after each of its totalCount steps. It calls
+ * onProgress({ phase, completedCount, totalCount }), lets the UI run, and rejects with backup/cancelled once signal
+ * is aborted. signal and onProgress are optional.
+ */
+export function startPhase(phase, totalCount, { signal, onProgress }) {
+  let completedCount = 0;
+  onProgress?.({ phase, completedCount, totalCount });
+
+  return async function completeStep() {
+    completedCount += 1;
+    onProgress?.({ phase, completedCount, totalCount });
+    // A timer, because React Native runs promises and setImmediate callbacks before it handles touches.
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    assertNotCancelled(signal);
+  };
+}
+
+export function assertNotCancelled(signal) {
+  if (signal?.aborted) throw new AppError("backup/cancelled", "signal was aborted");
+}
