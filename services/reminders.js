@@ -1,3 +1,96 @@
-export function createReminderService() {
-  return { start: () => () => {} };
+import { dequal } from "dequal";
+import debounce from "lodash.debounce";
+import { planNotifications } from "../domain/notificationPlan";
+import { listInstructorReminders, listStudentReminders } from "../domain/reminders";
+import { createEmitter } from "./emitter";
+import { createNotificationScheduler } from "./notificationScheduler";
+import { createSerialQueue } from "./serialQueue";
+
+const PERMISSION_ASKED_PREFERENCE = "hasAskedForNotifications";
+/** Keeps the update out of the frames that draw the edit. */
+const UPDATE_DELAY_MS = 100;
+const MAX_BLOCKING_MS = 8;
+
+/** Keeps the local notifications in step with the records. Screens never call it after an edit. */
+export function createReminderService({ adapters: { appState, notifications }, store, preferences, log, calendar }) {
+  const emitter = createEmitter();
+  const enqueueUpdate = createSerialQueue();
+  const applyPlan = createNotificationScheduler(notifications);
+  let state = { permission: null, shouldAskPermission: false, hasFailed: false };
+
+  function setState(changes) {
+    const nextState = { ...state, ...changes };
+    if (dequal(nextState, state)) return;
+    state = nextState;
+    emitter.emit();
+  }
+
+  /** Only edited students are recomputed, except at launch and on a new day, when the work is spread over frames. */
+  async function collectReminders() {
+    const today = calendar.getToday();
+    const instructor = store.getInstructor();
+    const reminders = listInstructorReminders(instructor, today);
+    let batchStartMs = performance.now();
+    for (const studentRecords of store.listStudentRecords()) {
+      // Android suspends timers in the background, where there is no frame to protect.
+      if (performance.now() - batchStartMs > MAX_BLOCKING_MS && appState.isActive()) {
+        await new Promise((resolve) => setTimeout(resolve));
+        batchStartMs = performance.now();
+      }
+      reminders.push(...listStudentReminders(studentRecords, instructor.reminderLeadDays, today));
+    }
+    return reminders;
+  }
+
+  async function runUpdate() {
+    const permission = await notifications.getPermissionStatus();
+    const plan = planNotifications(await collectReminders(), calendar.getNow());
+    const hasAsked = Boolean(preferences.get(PERMISSION_ASKED_PREFERENCE));
+    setState({ permission, shouldAskPermission: permission === "undetermined" && plan.length > 0 && !hasAsked });
+    const errors = await applyPlan(permission === "granted" ? plan : []);
+    if (errors.length > 0) throw errors[0];
+    setState({ hasFailed: false });
+  }
+
+  function reportFailure(error) {
+    log.error("Failed to update reminders", { error });
+    setState({ hasFailed: true });
+  }
+
+  const updateReminders = () => enqueueUpdate(runUpdate).catch(reportFailure);
+
+  async function recordPermissionAsked() {
+    await preferences.set(PERMISSION_ASKED_PREFERENCE, true).catch(reportFailure);
+    await updateReminders();
+  }
+
+  return {
+    /** Returns { permission, shouldAskPermission, hasFailed }. permission is null until the first update has read it. */
+    getState: () => state,
+    subscribe: emitter.subscribe,
+    subscribeToTaps: (listener) => notifications.subscribeToTaps(listener),
+    /** Resolves when the notifications match the records, and never rejects; a failure sets hasFailed. */
+    updateReminders,
+    postponePermission: recordPermissionAsked,
+
+    async requestPermission() {
+      await notifications.requestPermission().catch(reportFailure);
+      await recordPermissionAsked();
+    },
+
+    start() {
+      const requestUpdate = debounce(updateReminders, UPDATE_DELAY_MS);
+      const unsubscribeFunctions = [
+        store.subscribe(({ source }) => source !== "syncState" && requestUpdate()),
+        // On foreground this follows a change of time zone or permission, and schedules what the limit left out.
+        calendar.subscribe(updateReminders),
+        appState.subscribe(() => requestUpdate.flush()),
+      ];
+      updateReminders();
+      return () => {
+        requestUpdate.cancel();
+        unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      };
+    },
+  };
 }
