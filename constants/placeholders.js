@@ -4,6 +4,7 @@
  * - inputType: "text", or "date" for a YYYY-MM-DD value.
  * - suggestions: common values, offered as chips. Other text is valid too.
  * - emptyText: rendered for an empty value. A placeholder without emptyText is required.
+ * - redundantSuffix: matches an ending that the bodies already supply, which is removed from a typed value.
  * - isAutomatic: filled from the student, the instructor's profile or the issue date.
  */
 export const PLACEHOLDERS = {
@@ -29,7 +30,13 @@ export const PLACEHOLDERS = {
   expirationDate: { label: "Flight review due", inputType: "date", example: "2028-03-01" },
 
   makeModel: { label: "Make and model", inputType: "text", example: "Cessna 172S" },
-  limitations: { label: "Limitations", inputType: "text", example: "crosswind up to 8 kt", emptyText: "none" },
+  limitations: {
+    label: "Limitations",
+    inputType: "text",
+    example: "crosswind up to 8 kt",
+    emptyText: "none",
+    redundantSuffix: /[ .]+$/,
+  },
   aircraftCategory: {
     label: "Aircraft category",
     inputType: "text",
@@ -64,7 +71,12 @@ export const PLACEHOLDERS = {
   },
 
   airport: { label: "Airport", inputType: "text", example: "Deer Valley (KDVT)" },
-  airspace: { label: "Airspace name and class", inputType: "text", example: "Phoenix Class B" },
+  airspace: {
+    label: "Airspace name and class",
+    inputType: "text",
+    example: "Phoenix Class B",
+    redundantSuffix: / airspace$/i,
+  },
   departureAirport: { label: "Departure airport", inputType: "text", example: "KDVT" },
   destinationAirport: { label: "Destination airport", inputType: "text", example: "KCGZ" },
   route: { label: "Route", inputType: "text", example: "KDVT-KCHD-KCGZ" },

@@ -144,7 +144,10 @@ export const RATINGS = [
 
 export const RATINGS_BY_ID = Object.fromEntries(RATINGS.map((rating) => [rating.id, rating]));
 
-/** Returns testName for the retest wording, whose body serves both tests. testType is "knowledge" or "practical". */
-export function formatRetestName(rating, testType) {
-  return `${rating.defaultValues.testName} ${testType}`;
+/** The values of a retest endorsement's values.testKind. */
+export const TEST_KIND_LABELS = { knowledge: "Knowledge test", practical: "Checkride" };
+
+/** Returns testName for the retest wording, whose body serves both tests. testKind is "knowledge" or "practical". */
+export function formatRetestName(rating, testKind) {
+  return `${rating.defaultValues.testName} ${testKind}`;
 }

@@ -1,3 +1,28 @@
-export function createWordingService() {
-  return {};
+import { createWordingFields, createWordingFormValues } from "../domain/endorsements/wordingForm";
+import { AppError } from "../domain/errors";
+
+/** The instructor's own wordings. Invalid form values reject with a yup ValidationError. */
+export function createWordingService({ adapters, store }) {
+  return {
+    /** sourceWording is the built-in or own wording that this one duplicates, or null. */
+    createWording(formValues, sourceWording = null) {
+      const id = adapters.crypto.createId();
+      return store.edit((transaction) =>
+        transaction.create("wording", { id, ...createWordingFields(id, formValues, sourceWording) }),
+      );
+    },
+
+    updateWording(id, changedFormValues) {
+      return store.edit((transaction) => {
+        const wording = store.listOwnWordings().find((candidate) => candidate.id === id);
+        if (!wording) throw new AppError("record/not-found", `Wording ${id} does not exist or is deleted`);
+        const formValues = { ...createWordingFormValues(wording), ...changedFormValues };
+        return transaction.update("wording", wording, createWordingFields(id, formValues, wording));
+      });
+    },
+
+    deleteWording(id) {
+      return store.edit((transaction) => transaction.update("wording", { id }, { deleted: true }));
+    },
+  };
 }

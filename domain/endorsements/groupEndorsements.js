@@ -1,0 +1,41 @@
+import { getEndorsementStatuses } from "../status/endorsementStatus";
+import { compareEndorsements } from "../status/scope";
+import { compareStrings } from "../text";
+
+const NO_EXPIRY_SORT_KEY = "9999-12-31";
+
+function compareNewestFirst(first, second) {
+  return compareEndorsements(second, first);
+}
+
+function compareByExpiry(first, second) {
+  return (
+    compareStrings(first.expiresAt ?? NO_EXPIRY_SORT_KEY, second.expiresAt ?? NO_EXPIRY_SORT_KEY) ||
+    compareNewestFirst(first, second)
+  );
+}
+
+const GROUPS = [
+  { title: "Expired", statusNames: ["expired"], compare: compareNewestFirst },
+  { title: "Current", statusNames: ["expiring", "current"], compare: compareByExpiry },
+  { title: "Not started", statusNames: ["notStarted"], compare: compareEndorsements },
+  { title: "Not in effect", statusNames: ["requirementLapsed"], compare: compareNewestFirst },
+  { title: "History", statusNames: ["superseded", "closed", "void"], compare: compareNewestFirst },
+];
+
+/** An endorsement whose required solo has lapsed is within its own dates, but must not be listed as current. */
+function getStatusName({ status, lapsedRequiredGroups }) {
+  return lapsedRequiredGroups.length > 0 && status !== "notStarted" ? "requirementLapsed" : status;
+}
+
+/** Returns the non-empty groups of a student's endorsement list: { title, rows: [{ endorsement, status }] }. */
+export function groupEndorsements(studentRecords, today) {
+  const statuses = getEndorsementStatuses(studentRecords, today);
+  return GROUPS.map(({ title, statusNames, compare }) => ({
+    title,
+    rows: studentRecords.endorsements
+      .filter(({ id }) => statusNames.includes(getStatusName(statuses.get(id))))
+      .sort(compare)
+      .map((endorsement) => ({ endorsement, status: statuses.get(endorsement.id) })),
+  })).filter(({ rows }) => rows.length > 0);
+}

@@ -1,0 +1,12 @@
+import { BUILT_IN_WORDINGS_BY_CODE } from "../../constants/wordings";
+import { WORDING_RULE_FIELDS } from "../records/schemas/endorsement";
+
+/** Returns the built-in or own wording with wordingId, or null. */
+export function findWording(wordingId, ownWordings) {
+  return BUILT_IN_WORDINGS_BY_CODE[wordingId] ?? ownWordings.find(({ id }) => id === wordingId) ?? null;
+}
+
+/** Returns the fields that an endorsement copies from its wording. */
+export function pickWordingRules(wording) {
+  return Object.fromEntries(Object.keys(WORDING_RULE_FIELDS).map((fieldName) => [fieldName, wording[fieldName]]));
+}
