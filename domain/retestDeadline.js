@@ -1,7 +1,7 @@
 import { RATINGS_BY_ID } from "../constants/ratings";
 import { addDaysToDate, getCalendarMonthsEnd } from "./dates";
+import { compareEventsByTime, getEventDate } from "./events";
 import { getKnowledgeTestExpiryDate, listGoverningKnowledgeTests } from "./status/knowledgeTestStatus";
-import { compareEvents, getEventDate } from "./status/testEvents";
 import { compareStrings } from "./text";
 
 /** 14 CFR 61.43(f). */
@@ -13,12 +13,12 @@ const INCREMENT_MONTH_COUNT = 2;
 function listAttempts(events, ratingId) {
   return events
     .filter((event) => event.type === "checkride" && event.rating === ratingId && event.result !== "pending")
-    .sort(compareEvents);
+    .sort(compareEventsByTime);
 }
 
 /** Returns the last checkride with a result for the same rating before checkride, or undefined. */
 export function findPreviousAttempt(events, checkride) {
-  return listAttempts(events, checkride.rating).findLast((attempt) => compareEvents(attempt, checkride) < 0);
+  return listAttempts(events, checkride.rating).findLast((attempt) => compareEventsByTime(attempt, checkride) < 0);
 }
 
 function getCreditEndDate(attempt) {
@@ -55,6 +55,6 @@ export function findRetestDeadline({ events }, event) {
   if (event.type !== "checkride") return null;
   const attempt = event.result === "pending" ? findPreviousAttempt(events, event) : event;
   if (!attempt || attempt.result === "pass") return null;
-  const hasLaterAttempt = listAttempts(events, event.rating).some((other) => compareEvents(other, attempt) > 0);
+  const hasLaterAttempt = listAttempts(events, event.rating).some((other) => compareEventsByTime(other, attempt) > 0);
   return hasLaterAttempt ? null : calculateDeadline(events, attempt);
 }

@@ -1,7 +1,7 @@
 import { UPCOMING_EVENT_WINDOW_DAYS } from "../constants/limits";
 import { calculateCompletion } from "./checklist/completion";
 import { countDaysBetween, formatShortDate, toLocalDate } from "./dates";
-import { findNextEvent, getEventTitle } from "./events";
+import { findNextEvent, getEventDate, getEventTitle } from "./events";
 import { memoizeByObject } from "./memoize";
 import { findMissingPrerequisites } from "./prerequisites";
 import { findRetestDeadline } from "./retestDeadline";
@@ -10,7 +10,6 @@ import { isAlert } from "./status/dateStatus";
 import { listExpiryItems } from "./status/expiryItems";
 import { getItemName, getItemVerb } from "./status/itemLabels";
 import { STATUS_STYLES } from "./status/statusLabels";
-import { getEventDate } from "./status/testEvents";
 import { formatCount } from "./text";
 
 /** A longer name would not fit a badge on a small phone, so the badge shows a count instead. */

@@ -1,6 +1,6 @@
 import { BUILT_IN_WORDINGS } from "../../constants/wordings";
+import { hasPassedCheckride, listPassedCheckrides } from "./passedCheckrides";
 import { getEndorsementRating, PROFICIENCY_CHECK_GROUP } from "./scope";
-import { hasPassedCheckride, listPassedCheckrides } from "./testEvents";
 
 const STUDENT_CATEGORIES = ["student", "studentSportRecreational"];
 

@@ -1,8 +1,9 @@
 import { RATINGS_BY_ID } from "../../constants/ratings";
 import { getCalendarMonthsEnd } from "../dates";
+import { compareEventsByTime, getEventDate } from "../events";
 import { memoizeByObject } from "../memoize";
 import { createStatus, getDateStatus } from "./dateStatus";
-import { compareEvents, getEventDate, hasPassedCheckride } from "./testEvents";
+import { hasPassedCheckride } from "./passedCheckrides";
 
 /** 14 CFR 61.39(a)(1). */
 const VALIDITY_MONTH_COUNT = 24;
@@ -20,7 +21,7 @@ export function listGoverningKnowledgeTests(events, ratingId, date) {
   const testCount = RATINGS_BY_ID[ratingId]?.knowledgeTestCodes.length || 1;
   return events
     .filter((event) => isPassedKnowledgeTest(event) && event.rating === ratingId && getEventDate(event) <= date)
-    .sort(compareEvents)
+    .sort(compareEventsByTime)
     .slice(-testCount);
 }
 

@@ -84,7 +84,8 @@ export function getStatusChip({ status, expiresAt, startsAt, closedReason, lapse
   }
 }
 
-function formatValidity({ expiresAt, isLowerBound }) {
+/** Example: "Valid through May 30, 2027". */
+export function formatValidity({ expiresAt, isLowerBound }) {
   if (!expiresAt) return "No expiry";
   return `${isLowerBound ? "Current through at least" : "Valid through"} ${formatDate(expiresAt)}`;
 }

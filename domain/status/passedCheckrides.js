@@ -1,15 +1,4 @@
-import { toLocalDate } from "../dates";
-import { compareStrings } from "../text";
-
-/** Prefers the date saved with the event, so that a change of time zone never moves a period that counts from it. */
-export function getEventDate(event) {
-  return event.localDate ?? toLocalDate(event.at);
-}
-
-/** Orders oldest first. */
-export function compareEvents(left, right) {
-  return compareStrings(left.at, right.at) || compareStrings(left.id, right.id);
-}
+import { getEventDate } from "../events";
 
 /** Returns the checkrides passed from startDate through endDate. */
 export function listPassedCheckrides(events, startDate, endDate) {
