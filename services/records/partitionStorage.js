@@ -6,9 +6,20 @@ const GENERATION_KEY = "shirttail/storageGeneration";
 const RECORDS_PREFIX = "shirttail/records/";
 const QUARANTINE_PREFIX = "shirttail/quarantine/";
 const FIRST_GENERATION = 1;
+/** Android's AsyncStorage accepts a larger value but cannot read it back. */
+const MAX_READABLE_BYTES = 2_000_000;
 
 const getKeyPrefix = (generation) => `${RECORDS_PREFIX}${generation}/`;
 const getKeyGeneration = (key) => Number.parseInt(key.slice(RECORDS_PREFIX.length), 10);
+
+function serializePartition(partition, maxByteCount = MAX_READABLE_BYTES) {
+  const text = JSON.stringify(partition);
+  const byteCount = new TextEncoder().encode(text).length;
+  if (byteCount > maxByteCount) {
+    throw new AppError("storage/partition-too-large", `Partition has ${byteCount} bytes; expected <= ${maxByteCount}`);
+  }
+  return text;
+}
 
 /** Reads and writes partitions, one storage key each, under the prefix of the current storageGeneration. */
 export function createPartitionStorage({ adapters: { storage, crypto }, log }) {
@@ -88,15 +99,9 @@ export function createPartitionStorage({ adapters: { storage, crypto }, log }) {
     },
 
     /** Rejects without writing when the serialized partition is larger than maxByteCount. */
-    async writePartition(partitionId, partition, maxByteCount = Infinity) {
+    async writePartition(partitionId, partition, maxByteCount) {
       assertWritable(partitionId);
-      const text = JSON.stringify(partition);
-      const byteCount = new TextEncoder().encode(text).length;
-      if (byteCount > maxByteCount) {
-        const message = `Partition ${partitionId} has ${byteCount} bytes; expected <= ${maxByteCount}`;
-        throw new AppError("storage/partition-too-large", message);
-      }
-      await writeValue(getKeyPrefix(generation) + partitionId, text);
+      await writeValue(getKeyPrefix(generation) + partitionId, serializePartition(partition, maxByteCount));
     },
 
     /**
@@ -113,13 +118,13 @@ export function createPartitionStorage({ adapters: { storage, crypto }, log }) {
         for (const partitionId of partitionIds) {
           const partition = buildPartition(partitionId);
           partitions.set(partitionId, partition);
-          await writeValue(getKeyPrefix(nextGeneration) + partitionId, JSON.stringify(partition));
+          await writeValue(getKeyPrefix(nextGeneration) + partitionId, serializePartition(partition));
         }
+        await writeValue(GENERATION_KEY, String(nextGeneration));
       } catch (error) {
         await Promise.allSettled([removeUnfinishedGeneration()]);
         throw error;
       }
-      await writeValue(GENERATION_KEY, String(nextGeneration));
       generation = nextGeneration;
       await removeEarlierGenerations();
       return partitions;

@@ -72,7 +72,7 @@ export async function loadRecordStore({ adapters, log }) {
         const { partitionId, changedRecords, addsContent } = getOutcome();
         if (changedRecords.length === 0) return result;
         const partition = putRecords(getPartition(partitionId), changedRecords);
-        await savePartition(partitionId, partition, addsContent ? MAX_PARTITION_BYTES : Infinity);
+        await savePartition(partitionId, partition, addsContent ? MAX_PARTITION_BYTES : undefined);
         emitter.emit({ source: "edit" });
         return result;
       }),

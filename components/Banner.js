@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONES } from "../constants/theme";
+import { useTheme } from "../context/ThemeContext";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import IconButton from "./IconButton";
+import LinkButton from "./LinkButton";
+
+/** An inline notice. action is { label, onPress }; onDismiss adds a close button. */
+export default function Banner({ message, icon = "alert-circle", tone = "warning", action, onDismiss, style }) {
+  const { colors } = useTheme();
+  const { color, tint } = TONES[tone];
+  return (
+    <View style={[styles.banner, onDismiss && styles.dismissible, { backgroundColor: colors[tint] }, style]}>
+      <Icon name={icon} color={color} />
+      <View style={styles.content}>
+        <AppText variant="detail" weight="medium" color={color} style={styles.message}>
+          {message}
+        </AppText>
+        {action && <LinkButton {...action} color={color} isUnderlined />}
+      </View>
+      {onDismiss && <IconButton icon="close" size={20} label="Dismiss" color={color} onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+  },
+  dismissible: { paddingRight: 0 },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.md,
+    marginLeft: SPACING.md,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: SPACING.md },
+});

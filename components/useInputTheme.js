@@ -1,0 +1,16 @@
+import { TEXT_VARIANTS } from "../constants/theme";
+import { useTheme } from "../context/ThemeContext";
+
+/** Returns the TextInput props and the text style that follow the theme. lineHeight is left out: iOS misaligns it. */
+export default function useInputTheme() {
+  const { colors, colorScheme } = useTheme();
+  const { fontFamily, fontSize } = TEXT_VARIANTS.body;
+  return {
+    themeProps: {
+      keyboardAppearance: colorScheme,
+      placeholderTextColor: colors.inputBorder,
+      cursorColor: colors.primary,
+    },
+    textStyle: { fontFamily, fontSize, color: colors.textPrimary },
+  };
+}
