@@ -27,11 +27,22 @@ const nativeProject = {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...nodeProject, displayName: "logic", testMatch: ["<rootDir>/test/{constants,domain,services}/**/*.test.js"] },
+    {
+      ...nodeProject,
+      displayName: "logic",
+      testMatch: ["<rootDir>/test/{config,constants,dev,domain,services}/**/*.test.js"],
+    },
     {
       ...nativeProject,
       displayName: "native",
       testMatch: ["<rootDir>/test/{acceptance,adapters,app,components}/**/*.test.js"],
+    },
+    { ...nodeProject, displayName: "emulator", testMatch: ["<rootDir>/test/emulator/**/*.test.js"] },
+    {
+      ...nodeProject,
+      displayName: "browser",
+      testMatch: ["<rootDir>/test/browser/**/*.test.js"],
+      globalSetup: "<rootDir>/test/browser/support/buildPreview.js",
     },
   ],
 };
