@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { assertSizeLimits } from "../../../domain/backup/entries";
 import { MAX_FILE_BYTES } from "../../../domain/backup/format";
 import { splitIntoParts } from "../../../domain/backup/parts";
