@@ -19,8 +19,16 @@ import { getHeadPath, getRecordsPath } from "./paths";
 const readHead = (snapshot) => snapshot.get("updatedAt") ?? 0;
 
 function readDocument(snapshot) {
-  const { payload, ...fields } = snapshot.data();
-  return { ...fields, id: snapshot.id, payload: payload.toUint8Array() };
+  return {
+    id: snapshot.id,
+    recordType: snapshot.get("recordType"),
+    updatedAt: snapshot.get("updatedAt"),
+    deleted: snapshot.get("deleted"),
+    // A getter, so that the caller can decode the base64 of a large page in chunks without blocking the UI.
+    get payload() {
+      return snapshot.get("payload").toUint8Array();
+    },
+  };
 }
 
 /** A document is `{ id, recordType, updatedAt, deleted, payload: Uint8Array }`. */

@@ -1,0 +1,37 @@
+import { strToU8 } from "fflate";
+import { parsePayload, serializePayload } from "../../domain/sync/payload";
+
+const CHUNK_SIZE = 50;
+
+/** Binds a payload to its document, so that it does not decrypt under another type or id. */
+const getAdditionalData = (recordType, id) => strToU8(`${recordType}/${id}`);
+
+/** Maps items with the async mapItem, and yields to the event loop between chunks so that the UI can respond. */
+async function mapInChunks(items, mapItem) {
+  const results = [];
+  for (let offset = 0; offset < items.length; offset += CHUNK_SIZE) {
+    if (offset > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    results.push(...(await Promise.all(items.slice(offset, offset + CHUNK_SIZE).map(mapItem))));
+  }
+  return results;
+}
+
+/** Resolves with one cloud document, without updatedAt, for each of versionedRecords. */
+export function encryptRecords(crypto, encryptionKey, versionedRecords) {
+  return mapInChunks(versionedRecords, async (versionedRecord) => {
+    const { recordType, record } = versionedRecord;
+    const additionalData = getAdditionalData(recordType, record.id);
+    const payload = await crypto.encrypt(encryptionKey, serializePayload(versionedRecord), additionalData);
+    return { id: record.id, recordType, deleted: record.deleted, payload };
+  });
+}
+
+/** Resolves with the id and the parsePayload result of each document. One that does not decrypt is "unreadable". */
+export function decryptDocuments(crypto, encryptionKey, documents) {
+  return mapInChunks(documents, ({ id, recordType, payload }) =>
+    crypto.decrypt(encryptionKey, payload, getAdditionalData(recordType, id)).then(
+      (plaintext) => ({ id, ...parsePayload(recordType, plaintext) }),
+      () => ({ id, status: "unreadable" }),
+    ),
+  );
+}

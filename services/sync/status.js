@@ -1,0 +1,37 @@
+import { dequal } from "dequal/lite";
+import { createEmitter } from "../emitter";
+
+const INITIAL_STATUS = {
+  isSyncing: false,
+  // null, or { direction: "download" | "upload", completedCount, totalCount (upload only) }.
+  progress: null,
+  // null, "notConfigured", "offline", "unavailable", "refused", "storageFailed" or "outdated". A problem stays set
+  // during a retry, so that its banner does not flicker.
+  problem: null,
+  lastError: null,
+  // The end of the last successful run of this launch.
+  lastSyncedAt: null,
+  newerCount: 0,
+  unreadableCount: 0,
+  // null until the identity has loaded.
+  isKeyLinked: null,
+  // The problem whose banner the user has closed during this launch.
+  dismissedProblem: null,
+};
+
+/** getStatus() returns the same object until a value changes, as useSyncExternalStore requires. */
+export function createStatusStore(initialValues) {
+  const emitter = createEmitter();
+  let status = { ...INITIAL_STATUS, ...initialValues };
+
+  return {
+    subscribe: emitter.subscribe,
+    getStatus: () => status,
+    updateStatus(changes) {
+      const nextStatus = { ...status, ...changes };
+      if (dequal(nextStatus, status)) return;
+      status = nextStatus;
+      emitter.emit();
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { setLogLevel } from "firebase/app";
+import { buildEvent } from "../support/builders";
+import { createDevice, createDevicePair, syncDevices } from "../support/sync/devices";
+import { createEmulatorServer, readEmulatorAddresses } from "../support/sync/emulatorServer";
+
+const server = createEmulatorServer();
+
+beforeAll(() => setLogLevel("silent"));
+afterEach(() => server.closeClients());
+
+test("several batches and pages deliver every record", async () => {
+  const { phone, tablet } = await createDevicePair(server);
+  await phone.store.edit((transaction) => {
+    for (let index = 0; index < 1_100; index += 1) transaction.create("event", buildEvent());
+  });
+  await syncDevices(phone, tablet);
+
+  expect(tablet.getStudentRecords().events).toHaveLength(1_100);
+});
+
+test("a request for another user's data rejects with the code that stops sync", async () => {
+  const { phone } = await createDevicePair(server);
+
+  await expect(phone.adapters.cloud.getHead("other-user")).rejects.toMatchObject({ code: "permission-denied" });
+});
+
+describe("a connected device whose requests are dropped", () => {
+  const droppingServer = createServer((request) => request.socket.destroy());
+
+  beforeAll(() => once(droppingServer.listen(0, readEmulatorAddresses().host), "listening"));
+  afterAll(() => once(droppingServer.close(), "close"));
+
+  test.each(["authPort", "firestorePort"])("on %s reports the cloud as unavailable", async (portName) => {
+    const emulators = { ...readEmulatorAddresses(), [portName]: droppingServer.address().port };
+    const { sync } = await createDevice({ createClient: () => server.createClient(emulators) });
+    await sync.syncNow();
+
+    expect(sync.getStatus()).toMatchObject({ problem: "unavailable", lastSyncedAt: null });
+  });
+});
