@@ -1,1 +1,3 @@
-export const PHOTO_ROUTES = {};
+import SignedCopyScreen from "./SignedCopyScreen";
+
+export const PHOTO_ROUTES = { SignedCopy: SignedCopyScreen };
