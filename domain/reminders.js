@@ -1,4 +1,5 @@
 import { addDaysToDate, toLocalInstant } from "./dates";
+import { normalizeLeadDays } from "./leadDays";
 import { memoizeByObject } from "./memoize";
 import { isInEffect, isOpen } from "./status/dateStatus";
 import { getInstructorExpiryItem, getRecordStatus, listExpiryItems } from "./status/expiryItems";
@@ -8,19 +9,6 @@ const REMINDER_HOUR = 9;
 /** Returns the instant at which a reminder on date fires, in the device's time zone. */
 export function getReminderTime(date) {
   return toLocalInstant(date, REMINDER_HOUR);
-}
-
-/** Returns leadDays without duplicates, longest first. */
-export function normalizeLeadDays(leadDays) {
-  return [...new Set(leadDays)].sort((left, right) => right - left);
-}
-
-/** Example: "30, 14, 7 days before, and on the day". */
-export function describeLeadDays(leadDays) {
-  const advanceDays = normalizeLeadDays(leadDays).filter((dayCount) => dayCount > 0);
-  if (advanceDays.length === 0) return leadDays.length > 0 ? "On the last valid day" : "No reminders";
-  const advanceText = `${advanceDays.join(", ")} ${advanceDays[0] === 1 ? "day" : "days"} before`;
-  return leadDays.includes(0) ? `${advanceText}, and on the day` : advanceText;
 }
 
 function listLeadDates(expiresAt, leadDays) {

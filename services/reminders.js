@@ -1,5 +1,6 @@
 import { dequal } from "dequal";
 import debounce from "lodash.debounce";
+import { normalizeLeadDays } from "../domain/leadDays";
 import { planNotifications } from "../domain/notificationPlan";
 import { listInstructorReminders, listStudentReminders } from "../domain/reminders";
 import { createEmitter } from "./emitter";
@@ -76,6 +77,16 @@ export function createReminderService({ adapters: { appState, notifications }, s
     async requestPermission() {
       await notifications.requestPermission().catch(reportFailure);
       await recordPermissionAsked();
+    },
+
+    /** Adds dayCount to the instructor's lead days, or removes it unless it is the last one. */
+    setLeadDay(dayCount, isEnabled) {
+      return store.edit((transaction) => {
+        const { id, reminderLeadDays } = store.getInstructor();
+        const otherDays = reminderLeadDays.filter((otherCount) => otherCount !== dayCount);
+        const leadDays = normalizeLeadDays(isEnabled ? [...otherDays, dayCount] : otherDays);
+        if (leadDays.length > 0) transaction.upsert("instructor", { id, reminderLeadDays: leadDays });
+      });
     },
 
     start() {

@@ -18,6 +18,18 @@ function isSuperseded(endorsement, endorsements, date) {
   );
 }
 
+/** Returns the endorsement that will be the first to supersede endorsement after today, or null. */
+export function findFutureRenewal(endorsement, endorsements, today) {
+  const renewals = endorsements.filter(
+    (other) =>
+      other.issuedAt > today &&
+      !other.voidedAt &&
+      hasSameScope(other, endorsement) &&
+      compareEndorsements(other, endorsement) > 0,
+  );
+  return renewals.sort(compareEndorsements)[0] ?? null;
+}
+
 /** Returns the status of endorsement on date, which may be in the future. Does not check its requiredGroups. */
 export function getEndorsementStatus(endorsement, studentRecords, date) {
   const { issuedAt, expiresAt } = endorsement;

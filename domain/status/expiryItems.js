@@ -1,11 +1,11 @@
-// An expiry item is one record with an end date: { sourceType, record, student, ...its status }.
+// An expiry item is one record with an end date: { sourceType, record, student, futureRenewal, ...its status }.
 // Badges, Upcoming and reminders all read these items, so they cannot disagree.
 import { memoizeByObject } from "../memoize";
 import { getSignerEndDate } from "../signer";
 import { compareStrings } from "../text";
 import { getDateStatus } from "./dateStatus";
 import { getDocumentStatus } from "./documentStatus";
-import { getEndorsementStatus } from "./endorsementStatus";
+import { findFutureRenewal, getEndorsementStatus } from "./endorsementStatus";
 import { getKnowledgeTestStatus, isPassedKnowledgeTest } from "./knowledgeTestStatus";
 
 const STATUS_GETTERS = {
@@ -33,6 +33,7 @@ export const listExpiryItems = memoizeByObject((studentRecords, today) => {
       sourceType,
       record,
       student,
+      futureRenewal: sourceType === "endorsement" ? findFutureRenewal(record, endorsements, today) : null,
       ...getRecordStatus(sourceType, record, studentRecords, today),
     }));
   return [
@@ -46,5 +47,11 @@ export const listExpiryItems = memoizeByObject((studentRecords, today) => {
 export const getInstructorExpiryItem = memoizeByObject((instructor, today) => {
   const endDate = getSignerEndDate(instructor);
   if (!endDate) return null;
-  return { sourceType: "instructor", record: instructor, student: null, ...getDateStatus(endDate, today) };
+  return {
+    sourceType: "instructor",
+    record: instructor,
+    student: null,
+    futureRenewal: null,
+    ...getDateStatus(endDate, today),
+  };
 });

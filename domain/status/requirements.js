@@ -1,12 +1,21 @@
 // A requirement is one line of a solo card or of a checkride's prerequisites: { kind, label, state, endDate, fix }.
 // state is "onFile", "notRequired", "missing", "expired" or "undated".
 // fix names the editor that resolves it: { type: "endorsement" | "document" | "event", ...that editor's parameters }.
+import { formatShortDate } from "../dates";
 import { isInEffect } from "./dateStatus";
 import { findGoverningDocument } from "./documentStatus";
 import { getEndorsementStatus } from "./endorsementStatus";
 
 export function isRequirementMet({ state }) {
   return state === "onFile" || state === "notRequired";
+}
+
+/** Returns { detail, actionLabel } for a requirement that is not met on the day it is needed, which may be after today. */
+export function describeUnmetState({ state, endDate, fix }, today) {
+  if (state === "undated") return { detail: "No expiry entered", actionLabel: "Add date" };
+  const actionLabel = fix.type === "endorsement" ? "Issue" : "Add";
+  if (state === "missing") return { detail: "Not on file", actionLabel };
+  return { detail: `${endDate < today ? "Expired" : "Ends"} ${formatShortDate(endDate, today)}`, actionLabel };
 }
 
 /** Returns { state, endDate } for the status of the record that best meets a requirement; status may be undefined. */

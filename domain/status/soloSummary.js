@@ -1,7 +1,9 @@
+import { countDaysBetween } from "../dates";
 import { memoizeByObject } from "../memoize";
-import { getEndorsementStatuses } from "./endorsementStatus";
-import { getDocumentRequirement, getEndorsementState, getMedicalRequirement } from "./requirements";
+import { findFutureRenewal, getEndorsementStatuses } from "./endorsementStatus";
+import { getDocumentRequirement, getEndorsementState, getMedicalRequirement, isRequirementMet } from "./requirements";
 import { compareEndorsements, getMakeModelKey, SOLO_GROUP } from "./scope";
+import { formatDaysLeft, getStatusChip, STATUS_STYLES } from "./statusLabels";
 
 const CARD_STATUSES = ["current", "expiring", "expired", "notStarted"];
 
@@ -36,9 +38,26 @@ export const listSoloSummaries = memoizeByObject((studentRecords, today) => {
     )
     .sort(compareEndorsements);
   return [...new Set(solos.map((solo) => getMakeModelKey(solo)))].map((makeModelKey) => {
-    const [endorsement, futureRenewal = null] = solos.filter((solo) => getMakeModelKey(solo) === makeModelKey);
+    const endorsement = solos.find((solo) => getMakeModelKey(solo) === makeModelKey);
+    const futureRenewal = findFutureRenewal(endorsement, solos, today);
     const status = statuses.get(endorsement.id);
     const requirements = listSoloRequirements(studentRecords, endorsement, status.startsAt ?? today);
     return { makeModel: endorsement.values.makeModel, endorsement, status, futureRenewal, requirements };
   });
 });
+
+/** Returns { tone, icon, label } for a solo card. It is green only while every requirement is met. */
+export function getSoloChip({ status, requirements }, today) {
+  if (status.daysLeft === null) return getStatusChip(status, today);
+  const label = status.status === "expired" ? "Expired" : formatDaysLeft(status.daysLeft);
+  if (status.status === "current" && !requirements.every(isRequirementMet))
+    return { tone: "neutral", icon: null, label };
+  return { ...STATUS_STYLES[status.status], label };
+}
+
+/** Returns how much of the period of endorsement has passed by today, from 0 to 100. */
+export function calculateElapsedPercentage({ issuedAt, expiresAt }, today) {
+  if (!expiresAt || today < issuedAt) return 0;
+  if (today >= expiresAt) return 100;
+  return (countDaysBetween(issuedAt, today) * 100) / countDaysBetween(issuedAt, expiresAt);
+}

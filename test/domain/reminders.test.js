@@ -1,12 +1,7 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { addDaysToDate, toLocalDate } from "../../domain/dates";
 import { planNotifications } from "../../domain/notificationPlan";
-import {
-  describeLeadDays,
-  listInstructorReminders,
-  listReminderDates,
-  listStudentReminders,
-} from "../../domain/reminders";
+import { listInstructorReminders, listReminderDates, listStudentReminders } from "../../domain/reminders";
 import {
   buildDocument,
   buildEndorsement,
@@ -127,13 +122,4 @@ describe("notifications", () => {
     const dates = createPlan(reminders).map(({ fireAt }) => toLocalDate(fireAt));
     expect([dates.length, dates[0], dates.at(-1)]).toEqual([60, "2027-03-02", "2027-04-30"]);
   });
-});
-
-test.each([
-  [[0, 7, 30, 14], "30, 14, 7 days before, and on the day"],
-  [[1], "1 day before"],
-  [[0], "On the last valid day"],
-  [[], "No reminders"],
-])("describes the lead days %j", (leadDays, expectedText) => {
-  expect(describeLeadDays(leadDays)).toBe(expectedText);
 });

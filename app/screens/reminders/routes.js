@@ -1,1 +1,3 @@
-export const REMINDER_ROUTES = {};
+import ReminderSettingsScreen from "./ReminderSettingsScreen";
+
+export const REMINDER_ROUTES = { ReminderSettings: ReminderSettingsScreen };
