@@ -1,0 +1,55 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet, View } from "react-native";
+import AppText from "../../../components/AppText";
+import ContentColumn from "../../../components/ContentColumn";
+import ProgressRing from "../../../components/ProgressRing";
+import { STUDENT_STATUS_LABELS, TRAINING_PATH_LABELS } from "../../../constants/labels";
+import { SPACING } from "../../../constants/theme";
+import { useTheme } from "../../../context/ThemeContext";
+import { calculateCompletion } from "../../../domain/checklist/completion";
+import { getDisplayName } from "../../../domain/studentName";
+import { joinDetails } from "../../../domain/text";
+import StudentAvatar from "../../common/StudentAvatar";
+import HeaderButtons from "./HeaderButtons";
+import TrainingStatus from "./TrainingStatus";
+
+export default function StudentHeader({ studentRecords, template, onShowDetails }) {
+  const { colors } = useTheme();
+  const { student } = studentRecords;
+  const { percentage } = calculateCompletion(studentRecords, template);
+  return (
+    <>
+      <LinearGradient
+        colors={[colors.header, colors.headerGradientEnd]}
+        style={[StyleSheet.absoluteFill, styles.gradient]}
+      />
+      <ContentColumn style={styles.content}>
+        <View style={styles.summary}>
+          <StudentAvatar student={student} size={64} />
+          <View style={styles.text}>
+            <AppText role="heading" aria-level={1} variant="title" color="onHeader" numberOfLines={3}>
+              {getDisplayName(student)}
+            </AppText>
+            <AppText variant="detail" color="onHeader">
+              {joinDetails(STUDENT_STATUS_LABELS[student.status], TRAINING_PATH_LABELS[student.trainingPath])}
+            </AppText>
+            <AppText variant="detail" color="onHeader" numberOfLines={3}>
+              {template?.name ?? "No template"}
+            </AppText>
+          </View>
+          {percentage !== null && <ProgressRing percentage={percentage} label="Checklist completion" />}
+        </View>
+        <TrainingStatus studentRecords={studentRecords} template={template} />
+        <HeaderButtons student={student} onShowDetails={onShowDetails} />
+      </ContentColumn>
+    </>
+  );
+}
+
+// Only the buttons take touches, so a drag elsewhere scrolls the section beneath the header.
+const styles = StyleSheet.create({
+  gradient: { pointerEvents: "none" },
+  content: { gap: SPACING.md, paddingBottom: SPACING.lg, pointerEvents: "box-none" },
+  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md, pointerEvents: "none" },
+  text: { flex: 1 },
+});
