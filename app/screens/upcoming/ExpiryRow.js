@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import AppText from "../../../components/AppText";
+import IconTile from "../../../components/IconTile";
+import ListRow from "../../../components/ListRow";
+import StatusChip from "../../../components/StatusChip";
+import Touchable from "../../../components/Touchable";
+import { SPACING } from "../../../constants/theme";
+import { useFeedback } from "../../../context/FeedbackContext";
+import { formatShortDate } from "../../../domain/dates";
+import { describeItem, getItemTitle } from "../../../domain/status/itemLabels";
+import { getRenewal } from "../../../domain/status/renewal";
+import { describeStatus, formatDaysLeft, STATUS_STYLES } from "../../../domain/status/statusLabels";
+import { getDisplayName } from "../../../domain/studentName";
+import StudentAvatar from "../../common/StudentAvatar";
+import { SOURCE_SECTIONS } from "../expiry/sourceSections";
+
+/** entry is an expired or expiring item. A long press offers the menu that the item's row has on Student Detail. */
+export default function ExpiryRow({ entry: item, today, listOptions, openFix }) {
+  const { sourceType, record, student, futureRenewal } = item;
+  const navigation = useNavigation();
+  const { showMenu } = useFeedback();
+  const renewal = getRenewal(sourceType, record, item);
+  const title = student ? getDisplayName(student) : getItemTitle(item);
+  const subtitle = student ? getItemTitle(item) : describeStatus(item).title;
+  const note = futureRenewal && `Renewal starts ${formatShortDate(futureRenewal.issuedAt, today)}`;
+  const dayCountText = formatDaysLeft(item.daysLeft);
+  const chip = <StatusChip {...STATUS_STYLES[item.status]} label={dayCountText} />;
+
+  const openRenewal = () => openFix(student?.id, renewal.fix);
+  const openStudent = () =>
+    navigation.navigate("StudentDetail", { studentId: student.id, section: SOURCE_SECTIONS[sourceType] });
+  const showOptions = () => showMenu({ title: subtitle, options: listOptions(sourceType, record, item) });
+
+  return (
+    <ListRow
+      aria-label={[student && title, describeItem(item, today), note].filter(Boolean).join(", ")}
+      title={title}
+      subtitle={subtitle}
+      leading={student ? <StudentAvatar student={student} size={40} /> : <IconTile icon="id-card-outline" />}
+      trailing={renewal ? null : chip}
+      control={
+        renewal && (
+          <Touchable
+            aria-label={`${dayCountText}. ${renewal.label}: ${title}, ${subtitle}`}
+            onPress={openRenewal}
+            style={styles.renewButton}
+          >
+            <View>{chip}</View>
+            <AppText variant="detail" weight="medium" color="primary">
+              {renewal.label}
+            </AppText>
+          </Touchable>
+        )
+      }
+      onPress={student ? openStudent : openRenewal}
+      onLongPress={student ? showOptions : undefined}
+    >
+      {note && (
+        <AppText variant="detail" color="textSecondary">
+          {note}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  renewButton: {
+    maxWidth: 124,
+    alignItems: "flex-end",
+    justifyContent: "center",
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    paddingRight: SPACING.xs,
+  },
+});

@@ -1,0 +1,29 @@
+import ExpiryRow from "./ExpiryRow";
+import PendingEventRow from "./PendingEventRow";
+import StageCheckRow from "./StageCheckRow";
+
+const getItemId = ({ record }) => record.id;
+const getEventId = ({ event }) => event.id;
+
+/** In display order. Each key names a list in the result of buildUpcoming. */
+export const UPCOMING_SECTIONS = {
+  instructorAlerts: { title: "Your certificate", Row: ExpiryRow, getId: getItemId },
+  expired: { title: "Expired", Row: ExpiryRow, getId: getItemId },
+  expiring: { title: "Expiring soon", Row: ExpiryRow, getId: getItemId },
+  stageChecks: { title: "Needs a stage check", Row: StageCheckRow, getId: ({ student }) => student.id },
+  awaitingResult: { title: "How did it go?", Row: PendingEventRow, getId: getEventId },
+  scheduled: { title: "Scheduled", Row: PendingEventRow, getId: getEventId },
+};
+
+/** Flattens the result of buildUpcoming into the items of one virtualized list. */
+export function listUpcomingItems(upcoming) {
+  return Object.entries(UPCOMING_SECTIONS).flatMap(([sectionName, { getId }]) =>
+    upcoming[sectionName].map((entry, index, entries) => ({
+      id: `${sectionName}-${getId(entry)}`,
+      sectionName,
+      entry,
+      isFirst: index === 0,
+      isLast: index === entries.length - 1,
+    })),
+  );
+}
