@@ -1,1 +1,3 @@
-export const EVENT_ROUTES = {};
+import EventEditorScreen from "./EventEditorScreen";
+
+export const EVENT_ROUTES = { EventEditor: EventEditorScreen };
