@@ -79,5 +79,11 @@ export function createImageFiles({ adapters: { mediaStore, imageEncoder }, log }
 
   const readImage = (imageId) => mediaStore.get(imageId);
 
-  return { getImageUri, getCachedImageUri, readImage, writeImage, removeImage, listImageIds };
+  /** Resolves with the full image when its thumbnail cannot be created, and with null when neither is stored. */
+  async function readThumbnail(imageId) {
+    await getImageUri(imageId, { isThumbnail: true });
+    return (await mediaStore.get(getFileId(imageId, true))) ?? readImage(imageId);
+  }
+
+  return { getImageUri, getCachedImageUri, readImage, readThumbnail, writeImage, removeImage, listImageIds };
 }

@@ -38,6 +38,7 @@ export function createMediaService({ adapters, store, log }) {
     getImageUri: imageFiles.getImageUri,
     getCachedImageUri: imageFiles.getCachedImageUri,
     getImageBytes: imageFiles.readImage,
+    getThumbnailBytes: imageFiles.readThumbnail,
     listStoredImageIds: imageFiles.listImageIds,
     runWithoutCleanup: cleanup.runWithoutCleanup,
     removeUnreferencedImages: cleanup.removeUnreferencedImages,

@@ -1,1 +1,3 @@
-export const INSTRUCTOR_RECORD_ROUTES = {};
+import InstructorRecordScreen from "./InstructorRecordScreen";
+
+export const INSTRUCTOR_RECORD_ROUTES = { InstructorRecord: InstructorRecordScreen };

@@ -1,0 +1,107 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import AppText from "../../../components/AppText";
+import BottomBar from "../../../components/BottomBar";
+import Button from "../../../components/Button";
+import CardSegment from "../../../components/CardSegment";
+import ChipGroup from "../../../components/ChipGroup";
+import ContentColumn from "../../../components/ContentColumn";
+import MessageView from "../../../components/MessageView";
+import PageScrollView from "../../../components/PageScrollView";
+import Screen from "../../../components/Screen";
+import { SPACING } from "../../../constants/theme";
+import { useServices } from "../../../context/ServicesContext";
+import useAction from "../../../context/useAction";
+import { useStudentRecordsList } from "../../../context/useRecords";
+import { buildInstructorRecord } from "../../../domain/instructorRecord/entries";
+import RecordEntryRow from "./RecordEntryRow";
+
+const TITLE = "Instructor record";
+const EMPTY_VIEWS = {
+  soloEntries: {
+    icon: "airplane-outline",
+    title: "No solo endorsements",
+    message: "Each one you sign is listed here by name and date.",
+  },
+  testEntries: {
+    icon: "ribbon-outline",
+    title: "No test endorsements",
+    message: "Each knowledge test and checkride you sign for is listed here with its result.",
+  },
+};
+/** Switching lists must not scroll to follow a row. */
+const SCROLL_ANCHORING = { disabled: true };
+
+export default function InstructorRecordScreen() {
+  const { pdf } = useServices();
+  const { runAction, isRunning } = useAction();
+  const record = buildInstructorRecord(useStudentRecordsList());
+  const { soloEntries, testEntries } = record;
+  const [listName, setListName] = useState(soloEntries.length > 0 ? "soloEntries" : "testEntries");
+  const entries = record[listName];
+
+  if (soloEntries.length + testEntries.length === 0) {
+    return (
+      <Screen title={TITLE}>
+        <PageScrollView>
+          <MessageView
+            title="Nothing to keep yet"
+            message="14 CFR 61.189 has you keep a record of solo and test endorsements for 3 years. Each one you issue is added here."
+          />
+        </PageScrollView>
+      </Screen>
+    );
+  }
+
+  const listOptions = [
+    { value: "soloEntries", label: `Solo (${soloEntries.length})` },
+    { value: "testEntries", label: `Tests (${testEntries.length})` },
+  ];
+  return (
+    <Screen title={TITLE}>
+      <FlashList
+        data={entries}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <ContentColumn style={styles.header}>
+            <AppText variant="detail" color="textSecondary">
+              What 14 CFR 61.189 has you keep for 3 years. Archived students are included, and endorsements signed by
+              others are not.
+            </AppText>
+            <ChipGroup
+              label="Endorsements"
+              isLabelHidden
+              options={listOptions}
+              value={listName}
+              onChange={setListName}
+            />
+          </ContentColumn>
+        }
+        ListEmptyComponent={<MessageView {...EMPTY_VIEWS[listName]} />}
+        renderItem={({ item, index }) => (
+          <ContentColumn>
+            <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
+              <RecordEntryRow entry={item} />
+            </CardSegment>
+          </ContentColumn>
+        )}
+      />
+      <BottomBar>
+        <Button
+          label="Save PDF"
+          icon="share-outline"
+          isBusy={isRunning}
+          onPress={() => runAction(pdf.shareInstructorRecordPdf)}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: SPACING.xl },
+  header: { gap: SPACING.md, paddingVertical: SPACING.lg },
+});
