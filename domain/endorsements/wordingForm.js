@@ -17,11 +17,12 @@ const NAMES_BY_LOOKUP_KEY = new Map(
   Object.entries(PLACEHOLDERS).flatMap(([name, { label }]) => [name, label].map((text) => [toLookupKey(text), name])),
 );
 
-export function formatToken(name) {
+function formatToken(name) {
   return `{${PLACEHOLDERS[name].label}}`;
 }
 
-function parseBody(text) {
+/** Returns the form's text as a stored body. A token can be a label or a name, in any case and spacing. */
+export function parseBody(text) {
   return text
     .replace(/\r\n?/g, "\n")
     .trim()

@@ -1,5 +1,6 @@
 import { BUILT_IN_WORDINGS_BY_CODE } from "../../constants/wordings";
 import { WORDING_RULE_FIELDS } from "../records/schemas/endorsement";
+import { compareStrings, foldText } from "../text";
 
 /** Returns the built-in or own wording with wordingId, or null. */
 export function findWording(wordingId, ownWordings) {
@@ -9,4 +10,8 @@ export function findWording(wordingId, ownWordings) {
 /** Returns the fields that an endorsement copies from its wording. */
 export function pickWordingRules(wording) {
   return Object.fromEntries(Object.keys(WORDING_RULE_FIELDS).map((fieldName) => [fieldName, wording[fieldName]]));
+}
+
+export function sortByTitle(wordings) {
+  return [...wordings].sort((first, second) => compareStrings(foldText(first.title), foldText(second.title)));
 }

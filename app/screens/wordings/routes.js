@@ -1,1 +1,9 @@
-export const WORDING_ROUTES = {};
+import BuiltInWordingPickerScreen from "./BuiltInWordingPickerScreen";
+import WordingEditorScreen from "./WordingEditorScreen";
+import WordingListScreen from "./WordingListScreen";
+
+export const WORDING_ROUTES = {
+  WordingList: WordingListScreen,
+  WordingEditor: WordingEditorScreen,
+  BuiltInWordingPicker: BuiltInWordingPickerScreen,
+};

@@ -1,0 +1,61 @@
+import AppText from "../../../components/AppText";
+import BottomSheet from "../../../components/BottomSheet";
+import Button from "../../../components/Button";
+import ChipGroup from "../../../components/ChipGroup";
+import { bindTextField, bindValueField } from "../../../components/formBindings";
+import TextField from "../../../components/TextField";
+import { useFeedback } from "../../../context/FeedbackContext";
+import { useServices } from "../../../context/ServicesContext";
+import { DISCARD_CONFIRMATION } from "../../../context/useDiscardGuard";
+import useForm from "../../../context/useForm";
+import { useTemplate } from "../../../context/useRecords";
+import { listItemsToReopen } from "../../../domain/endorsements/checklistItems";
+import { VOID_SCHEMA } from "../../../domain/endorsements/voidForm";
+
+const INITIAL_VALUES = { reason: "", shouldReopenItems: true };
+const REOPEN_OPTIONS = [
+  { value: true, label: "Reopen" },
+  { value: false, label: "Keep complete" },
+];
+
+/** Confirms voiding endorsement, takes the optional reason, and offers to reopen its checklist items. */
+export default function VoidSheet({ endorsement, studentRecords, onClose }) {
+  const { endorsements } = useServices();
+  const { confirmAction, showSnackbar } = useFeedback();
+  const template = useTemplate(studentRecords.student.templateId);
+  const items = listItemsToReopen(studentRecords, template, endorsement);
+
+  const form = useForm({
+    initialValues: INITIAL_VALUES,
+    validationSchema: VOID_SCHEMA,
+    async onSave(values) {
+      await endorsements.voidEndorsement(endorsement, values);
+      onClose();
+      showSnackbar({ message: "Endorsement voided" });
+    },
+  });
+
+  async function handleClose() {
+    if (!form.values.reason || (await confirmAction(DISCARD_CONFIRMATION))) onClose();
+  }
+
+  return (
+    <BottomSheet
+      title="Void this endorsement?"
+      onClose={handleClose}
+      footer={<Button label="Void endorsement" variant="destructive" isBusy={form.isSaving} onPress={form.saveForm} />}
+    >
+      <AppText color="textSecondary">
+        “{endorsement.title}” stays in the record, marked VOID, and its reminders stop. This can’t be undone.
+      </AppText>
+      <TextField label="Reason (optional)" {...bindTextField(form, "reason")} />
+      {items.length > 0 && (
+        <ChipGroup
+          label={`On the checklist: ${items.map((item) => item.title).join(", ")}`}
+          options={REOPEN_OPTIONS}
+          {...bindValueField(form, "shouldReopenItems")}
+        />
+      )}
+    </BottomSheet>
+  );
+}
