@@ -50,12 +50,12 @@ export default function EndorsementForm({ studentRecords, params }) {
       <PageScrollView
         footer={
           <>
-            {Boolean(submitErrors.profile) && <ProfileBanner tone="error" message={errors.profile} />}
+            {Boolean(submitErrors.profile) && <ProfileBanner message={errors.profile} />}
             {issueButton}
           </>
         }
       >
-        {Boolean(errors.profile) && !submitErrors.profile && <ProfileBanner tone="error" message={errors.profile} />}
+        {Boolean(errors.profile) && !submitErrors.profile && <ProfileBanner message={errors.profile} />}
         {entries.length > 0 && (
           <ValidityCard
             entries={entries}

@@ -3,7 +3,7 @@ import { useRef } from "react";
 import CardList from "../../../components/CardList";
 import ChipGroup from "../../../components/ChipGroup";
 import DateField from "../../../components/DateField";
-import { bindValueField } from "../../../components/formBindings";
+import { bindTextField, bindValueField } from "../../../components/formBindings";
 import GroupHeading from "../../../components/GroupHeading";
 import IconTile from "../../../components/IconTile";
 import ListRow from "../../../components/ListRow";
@@ -11,7 +11,6 @@ import TextField from "../../../components/TextField";
 import { CERT_EXPIRY_KIND_LABELS } from "../../../constants/labels";
 import { toOptions } from "../../../domain/forms";
 import { formatCertificate } from "../../../domain/signer";
-import ProfileBanner from "./ProfileBanner";
 
 const SIGNER_OPTIONS = [
   { value: false, label: "Me" },
@@ -58,21 +57,17 @@ function OtherInstructorFields({ form, errors }) {
 
 function ProfileSummary({ signer }) {
   const navigation = useNavigation();
-  const isDateMissing = signer.certNumber !== "" && signer.certExpiryKind !== "none" && !signer.certExpiry;
 
   return (
-    <>
-      <CardList>
-        <ListRow
-          title={signer.name || "Add your name"}
-          subtitle={signer.certNumber ? formatCertificate(signer) : "Add your certificate number"}
-          leading={<IconTile icon="person-outline" />}
-          accessibilityHint="Opens your profile"
-          onPress={() => navigation.navigate("InstructorProfile")}
-        />
-      </CardList>
-      {isDateMissing && <ProfileBanner message="Your signature line has no RE or Exp. date." />}
-    </>
+    <CardList>
+      <ListRow
+        title={signer.name || "Add your name"}
+        subtitle={signer.certNumber ? formatCertificate(signer) : "Add your certificate number"}
+        leading={<IconTile icon="person-outline" />}
+        accessibilityHint="Opens your profile"
+        onPress={() => navigation.navigate("InstructorProfile")}
+      />
+    </CardList>
   );
 }
 
