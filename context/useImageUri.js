@@ -3,7 +3,7 @@ import { useServices } from "./ServicesContext";
 
 /** Returns the uri of a stored image; undefined while it loads; null when imageId is null or not on this device. */
 export default function useImageUri(imageId, { isThumbnail = false } = {}) {
-  const { media, store } = useServices();
+  const { media } = useServices();
   const [loadedImage, setLoadedImage] = useState(null);
   const cachedUri = imageId ? media.getCachedImageUri(imageId, { isThumbnail }) : null;
 
@@ -15,13 +15,13 @@ export default function useImageUri(imageId, { isThumbnail = false } = {}) {
       if (isCurrent) setLoadedImage({ imageId, uri });
     }
     loadImage();
-    // A restore can supply an image that was missing.
-    const unsubscribe = store.subscribe(({ source }) => source === "restore" && loadImage());
+    // A backup can supply an image that was missing.
+    const unsubscribe = media.subscribe((writtenImageId) => writtenImageId === imageId && loadImage());
     return () => {
       isCurrent = false;
       unsubscribe();
     };
-  }, [cachedUri, imageId, isThumbnail, media, store]);
+  }, [cachedUri, imageId, isThumbnail, media]);
 
   if (cachedUri !== undefined) return cachedUri;
   // A recycled list row must not show the image of its previous record.

@@ -1,4 +1,5 @@
 import { AppError } from "../domain/errors";
+import { createEmitter } from "./emitter";
 
 /** Fills a photo card, about 180 points wide, on a 3x screen. */
 export const THUMBNAIL_WIDTH_PX = 540;
@@ -10,6 +11,7 @@ function getFileId(imageId, isThumbnail) {
 
 /** Stores each image in the MediaStore, beside a thumbnail that is created on first use. */
 export function createImageFiles({ adapters: { mediaStore, imageEncoder }, log }) {
+  const writeEmitter = createEmitter();
   const urisByFileId = new Map();
   const pendingUrisByFileId = new Map();
 
@@ -55,6 +57,7 @@ export function createImageFiles({ adapters: { mediaStore, imageEncoder }, log }
     return pendingUrisByFileId.get(fileId);
   }
 
+  /** Calls each subscriber with imageId once the image is stored. */
   async function writeImage(imageId, bytes) {
     try {
       await mediaStore.put(imageId, bytes);
@@ -62,6 +65,7 @@ export function createImageFiles({ adapters: { mediaStore, imageEncoder }, log }
       throw new AppError("media/write-failed", `mediaStore.put rejected for imageId ${imageId}`, { cause: error });
     }
     urisByFileId.delete(imageId);
+    writeEmitter.emit(imageId);
   }
 
   /** Removes the thumbnail first: listImageIds would never report a thumbnail left alone by an interruption. */
@@ -85,5 +89,14 @@ export function createImageFiles({ adapters: { mediaStore, imageEncoder }, log }
     return (await mediaStore.get(getFileId(imageId, true))) ?? readImage(imageId);
   }
 
-  return { getImageUri, getCachedImageUri, readImage, readThumbnail, writeImage, removeImage, listImageIds };
+  return {
+    subscribe: writeEmitter.subscribe,
+    getImageUri,
+    getCachedImageUri,
+    readImage,
+    readThumbnail,
+    writeImage,
+    removeImage,
+    listImageIds,
+  };
 }

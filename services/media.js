@@ -33,6 +33,7 @@ export function createMediaService({ adapters, store, log }) {
 
   return {
     start: cleanup.start,
+    subscribe: imageFiles.subscribe,
     saveImage,
     importImage: imageFiles.writeImage,
     getImageUri: imageFiles.getImageUri,

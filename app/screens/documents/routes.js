@@ -1,1 +1,3 @@
-export const DOCUMENT_ROUTES = {};
+import DocumentDetailScreen from "./DocumentDetailScreen";
+
+export const DOCUMENT_ROUTES = { DocumentDetail: DocumentDetailScreen };

@@ -24,7 +24,7 @@ const ACTION_LABELS = {
  */
 export default function PhotoRecoveryHost() {
   const navigation = useNavigation();
-  const { documents, instructor, media, photoPicker, store, students } = useServices();
+  const { documents, instructor, photoPicker, store, students } = useServices();
   const { showSnackbar } = useFeedback();
   const { runAction, isRunning } = useAction();
   const [photo, setPhoto] = useState(null);
@@ -43,7 +43,7 @@ export default function PhotoRecoveryHost() {
   function savePhoto() {
     if (kind === "endorsement") return documents.attachSignedCopy({ id: target.endorsementId, studentId }, uri);
     if (kind === "studentPhoto") return students.setPhoto(studentId, uri);
-    return media.saveImage(uri, (signatureImageId) => instructor.updateProfile({ signatureImageId }));
+    return instructor.updateProfile({}, uri);
   }
 
   async function acceptPhoto() {
