@@ -1,6 +1,7 @@
 import { PLACEHOLDERS } from "../../constants/placeholders";
 import { BUILT_IN_WORDINGS_BY_CODE } from "../../constants/wordings";
-import { addDaysToDate, formatDate, toLocalInstant } from "../../domain/dates";
+import { addDaysToDate, toLocalInstant } from "../../domain/dates";
+import { renderText } from "../../domain/endorsements/text";
 import {
   buildDocument,
   buildEndorsement,
@@ -54,9 +55,7 @@ export function buildStudentTables(description, { template, signer, today, addIm
       values,
       signer,
       rating,
-      text: wording.body.replace(/\{(\w+)\}/g, (_, name) =>
-        PLACEHOLDERS[name].inputType === "date" ? formatDate(textValues[name]) : textValues[name],
-      ),
+      text: renderText(wording.body, textValues),
       imageIds: [imageName && addImage(imageName)].filter(Boolean),
       ...(voidReason && { voidReason, voidedAt: getInstant(day + 1) }),
     });
