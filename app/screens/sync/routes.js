@@ -1,1 +1,4 @@
-export const SYNC_ROUTES = {};
+import JoinDeviceScreen from "./JoinDeviceScreen";
+import SyncKeyScreen from "./SyncKeyScreen";
+
+export const SYNC_ROUTES = { JoinDevice: JoinDeviceScreen, SyncKey: SyncKeyScreen };
