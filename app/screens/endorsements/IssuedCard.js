@@ -34,7 +34,7 @@ export default function IssuedCard({ endorsement }) {
         {title}
       </AppText>
       <FilledText segments={splitIssuedText(endorsement)} color={voidedAt ? "textSecondary" : "textPrimary"} />
-      <Signature signer={signer} />
+      {!voidedAt && <Signature signer={signer} />}
       <Divider />
       <View>
         <AppText weight="medium">{signer.name}</AppText>
