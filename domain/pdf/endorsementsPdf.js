@@ -16,9 +16,13 @@ function estimateLineCount(text) {
   return text.split("\n").reduce((count, line) => count + 1 + Math.floor(line.length / HALF_WIDTH_LINE_LENGTH), 0);
 }
 
+function isOwnAndNotVoid({ signer, voidedAt }) {
+  return !signer.isOtherInstructor && !voidedAt;
+}
+
 /** Returns null for a void endorsement and for one that another instructor signed. */
-export function getPrintedSignatureId({ signer, voidedAt }) {
-  return signer.isOtherInstructor || voidedAt ? null : signer.signatureImageId;
+export function getPrintedSignatureId(endorsement) {
+  return isOwnAndNotVoid(endorsement) ? endorsement.signer.signatureImageId : null;
 }
 
 function renderSegment({ name, text }) {
@@ -58,13 +62,14 @@ export function renderEndorsementsPdf({ studentRecords, endorsements, signatureD
       signatureDataUri: signatureDataUris.get(getPrintedSignatureId(endorsement)),
     }),
   );
+  const needsSignature = endorsements.some(isOwnAndNotVoid);
   return renderDocument({
     title: endorsements.length === 1 ? "Logbook endorsement" : "Logbook endorsements",
     personName: studentName,
     details: student.certNumber && `Certificate ${student.certNumber}`,
     today,
     content: markup`
-      <p class="introduction">Cut along the dashed line, sign, and attach to the logbook.</p>
+      ${needsSignature && markup`<p class="introduction">Cut along the dashed line, sign, and attach to the logbook.</p>`}
       <div class="cutouts">${cutouts}</div>`,
   });
 }

@@ -3,11 +3,8 @@ import { getResultChip, NO_TEST_CHIP, VOID_CHIP } from "../instructorRecord/chip
 import { formatCertificate } from "../signer";
 import { formatCount } from "../text";
 import { markup } from "./markup";
-import { renderChip, renderDocument, renderNote } from "./page";
+import { renderChip, renderDocument } from "./page";
 import { renderTable } from "./table";
-
-const renderStudent = ({ studentName }) => markup`<b>${studentName}</b>`;
-const renderIssueDate = ({ issuedAt }) => formatDate(issuedAt);
 
 function renderResults({ isVoid, attempts }) {
   if (isVoid) return renderChip(VOID_CHIP);
@@ -15,22 +12,27 @@ function renderResults({ isVoid, attempts }) {
   return attempts.map(({ result, date }) => markup`<p>${renderChip(getResultChip(result))} ${formatDate(date)}</p>`);
 }
 
+function renderSoloTitle({ title, isVoid }) {
+  return [title, " ", isVoid && renderChip(VOID_CHIP)];
+}
+
+const DATE_AND_NAME_COLUMNS = [
+  { title: "Endorsed", widthPercent: 14, renderCell: ({ issuedAt }) => formatDate(issuedAt) },
+  { title: "Student", widthPercent: 21, renderCell: ({ studentName }) => markup`<b>${studentName}</b>` },
+];
+const AC_COLUMN = { title: "AC no.", widthPercent: 9, renderCell: ({ acNumbers }) => acNumbers };
+
 const SOLO_COLUMNS = [
-  { title: "Endorsed", widthPercent: 15, renderCell: renderIssueDate },
-  { title: "Student", widthPercent: 25, renderCell: renderStudent },
-  {
-    title: "Endorsement",
-    widthPercent: 48,
-    renderCell: ({ title, isVoid }) => [title, " ", isVoid && renderChip(VOID_CHIP)],
-  },
-  { title: "AC 61-65K", widthPercent: 12, renderCell: ({ acNumbers }) => acNumbers },
+  ...DATE_AND_NAME_COLUMNS,
+  AC_COLUMN,
+  { title: "Endorsement", widthPercent: 56, renderCell: renderSoloTitle },
 ];
 
 const TEST_COLUMNS = [
-  { title: "Endorsed", widthPercent: 15, renderCell: renderIssueDate },
-  { title: "Student", widthPercent: 25, renderCell: renderStudent },
-  { title: "Kind of test", widthPercent: 32, renderCell: ({ title, acNumbers }) => [title, renderNote(acNumbers)] },
-  { title: "Result", widthPercent: 28, renderCell: renderResults },
+  ...DATE_AND_NAME_COLUMNS,
+  AC_COLUMN,
+  { title: "Kind of test", widthPercent: 29, renderCell: ({ title }) => title },
+  { title: "Result", widthPercent: 27, renderCell: renderResults },
 ];
 
 function renderEntries(title, columns, rows) {

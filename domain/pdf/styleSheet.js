@@ -41,7 +41,8 @@ export const STYLE_SHEET = markup`
   dt { color: #4A5568; font-size: 10.5px; }
   dd { font-weight: 600; }
 
-  table { width: 100%; margin-top: 10px; border-spacing: 0; table-layout: fixed; }
+  .table-heading { break-after: avoid; }
+  table { width: 100%; border-spacing: 0; table-layout: fixed; }
   tr, section { break-inside: avoid; }
   th, td { padding: 5px 10px; text-align: left; vertical-align: top; }
   th { background: #EBF4FF; color: #2B6CB0; font-size: 11px; }
@@ -53,22 +54,24 @@ export const STYLE_SHEET = markup`
   /* Matches iOS only, where the printer adapter sets the margins and WebKit keeps only blocks unbroken. */
   @supports (-webkit-touch-callout: none) {
     @page { margin: 0; }
-    thead { display: none; }
+    thead, .table-heading { display: none; }
+    .group-header td { padding: 0; border: 0; }
     table, tbody { display: block; }
     tbody { break-inside: avoid; }
     tr, .group-header { display: flex; }
   }
 
-  .cutouts { margin: 0 -6px; font-size: 0; }
-  .cutout { display: inline-block; width: 50%; padding: 6px; font-size: 11px; vertical-align: top; break-inside: avoid; }
+  .cutouts { margin-top: 8px; font-size: 0; }
+  .cutout { display: inline-block; width: 50%; padding: 4px; font-size: 11px; vertical-align: top; break-inside: avoid; }
   .cutout.wide { display: block; width: 100%; }
+  .cutout.wide:first-child { break-inside: auto; }
   .cutout article { position: relative; padding: 11px 13px; border: 1px dashed #718096; }
   .cutout h3 { margin-bottom: 4px; color: #14284B; font-size: 13px; }
   .cutout .note { font-size: 10px; }
   .cutout-row { display: flex; justify-content: space-between; gap: 10px; }
   .cutout-row > :last-child { flex-shrink: 0; max-width: 65%; text-align: right; }
   .cutout-summary { margin-top: 6px; padding: 3px 7px; border-radius: 5px; background: #EBF4FF; color: #14284B; }
-  .signature { display: flex; align-items: flex-end; height: 42px; margin: 3px 0; border-bottom: 1px solid #1A202C; }
+  .signature { display: flex; align-items: flex-end; height: 45px; margin: 3px 0; padding-bottom: 3px; border-bottom: 1px solid #1A202C; }
   .signature span { margin-left: auto; }
   .signature img { max-width: 65%; max-height: 40px; }
   .void-mark {

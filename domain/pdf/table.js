@@ -16,15 +16,18 @@ function renderRow(columns, row) {
  *
  * Chromium, which prints on Android, repeats <thead> on each page. WebKit, which prints on iOS, does not. So the rows
  * are split into groups with a copy of the header each, which the style sheet shows and keeps unbroken on iOS only.
+ * The first group also holds a copy of the heading, because WebKit ignores break-after: avoid.
  */
 export function renderTable({ title, detail, columns, rows, emptyMessage, rowsPerGroup = DEFAULT_ROWS_PER_GROUP }) {
   if (rows.length === 0) return markup`<section>${renderHeading(title)}<p class="empty">${emptyMessage}</p></section>`;
 
+  const heading = renderHeading(title, detail);
   const headerCells = columns.map((column) => markup`<th style="width:${column.widthPercent}%">${column.title}</th>`);
   const groups = Array.from({ length: Math.ceil(rows.length / rowsPerGroup) }, (_, groupIndex) => {
     const groupRows = rows.slice(groupIndex * rowsPerGroup, (groupIndex + 1) * rowsPerGroup);
     const bodyRows = groupRows.map((row) => renderRow(columns, row));
-    return markup`<tbody><tr class="group-header">${headerCells}</tr>${bodyRows}</tbody>`;
+    const headingRow = groupIndex === 0 && markup`<tr class="group-header"><td>${heading}</td></tr>`;
+    return markup`<tbody>${headingRow}<tr class="group-header">${headerCells}</tr>${bodyRows}</tbody>`;
   });
-  return markup`${renderHeading(title, detail)}<table><thead><tr>${headerCells}</tr></thead>${groups}</table>`;
+  return markup`<div class="table-heading">${heading}</div><table><thead><tr>${headerCells}</tr></thead>${groups}</table>`;
 }
