@@ -13,6 +13,15 @@ export const ERROR_MESSAGES = {
     title: "Not saved",
     message: "Some records were saved by a newer version of Shirttail. Update the app to change them.",
   },
+  "media/write-failed": {
+    title: "Photo not saved",
+    message: "This device may be out of space. Free some up, then try again.",
+    isRetryable: true,
+  },
+  "media/unreadable-image": {
+    title: "Photo not saved",
+    message: "That photo could not be read. Take it again, or choose another.",
+  },
   "record/not-found": {
     title: "Not saved",
     message: "This record was deleted, perhaps on another device. Deleted students are in Settings for 30 days.",

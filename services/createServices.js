@@ -8,6 +8,7 @@ import { createInstructorService } from "./instructor";
 import { loadLog } from "./log";
 import { createMediaService } from "./media";
 import { createPdfService } from "./pdf";
+import { createPhotoPickerService } from "./photoPicker";
 import { loadPreferences } from "./preferences";
 import { createPurgeService } from "./purge";
 import { loadRecordStore } from "./records/recordStore";
@@ -39,6 +40,7 @@ export async function createServices(adapters) {
     events: createEventService(dependencies),
     instructor: createInstructorService(dependencies),
     pdf: createPdfService(dependencies),
+    photoPicker: createPhotoPickerService(dependencies),
     purge: createPurgeService(dependencies),
     reminders: createReminderService(dependencies),
     students: createStudentService(dependencies),

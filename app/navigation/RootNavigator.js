@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useTheme } from "../../context/ThemeContext";
+import PhotoRecoveryHost from "../screens/photos/PhotoRecoveryHost";
 import ReminderHost from "../screens/reminders/ReminderHost";
 import { STACK_ROUTES } from "./stackRoutes";
 import TabNavigator from "./TabNavigator";
@@ -29,6 +30,7 @@ export default function RootNavigator() {
         ))}
       </Stack.Navigator>
       {isReady && <ReminderHost />}
+      {isReady && <PhotoRecoveryHost />}
     </NavigationContainer>
   );
 }
