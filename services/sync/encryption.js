@@ -1,5 +1,6 @@
 import { strToU8 } from "fflate";
 import { parsePayload, serializePayload } from "../../domain/sync/payload";
+import { yieldToEventLoop } from "../yieldToEventLoop";
 
 const CHUNK_SIZE = 50;
 
@@ -10,7 +11,7 @@ const getAdditionalData = (recordType, id) => strToU8(`${recordType}/${id}`);
 async function mapInChunks(items, mapItem) {
   const results = [];
   for (let offset = 0; offset < items.length; offset += CHUNK_SIZE) {
-    if (offset > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (offset > 0) await yieldToEventLoop();
     results.push(...(await Promise.all(items.slice(offset, offset + CHUNK_SIZE).map(mapItem))));
   }
   return results;

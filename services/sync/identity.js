@@ -76,7 +76,10 @@ export function createIdentityManager({ adapters: { secureStorage, crypto }, clo
   }
 
   return {
-    loadIdentity: () => enqueueTask(loadIdentity),
+    /** Loads or creates the identity without a network call. getLinkedKey requires it. */
+    async loadIdentity() {
+      if (!identity) await enqueueTask(loadIdentity);
+    },
 
     /** Signs in if necessary, and resolves with a uid and the encryption key that belongs to it. */
     openSession: () =>
@@ -87,7 +90,6 @@ export function createIdentityManager({ adapters: { secureStorage, crypto }, clo
 
     /** Resolves with the sync key once another device can sign in with it. Only the first call needs the network. */
     async getLinkedKey() {
-      if (!identity) await enqueueTask(loadIdentity);
       if (!identity.isLinked) await enqueueTask(linkKey);
       return identity.syncKey;
     },

@@ -62,10 +62,6 @@ function createCloudMethods({ adapters, store, log, getStatus, updateStatus }) {
     }
   }
 
-  async function getFailureStatus() {
-    return (await network.isOnline()) ? "unavailable" : "offline";
-  }
-
   return {
     start() {
       isStarted = true;
@@ -94,10 +90,12 @@ function createCloudMethods({ adapters, store, log, getStatus, updateStatus }) {
     /** Resolves with { status: "ready", syncKey }, or with the status "offline" or "unavailable". */
     async getSyncKey() {
       try {
+        await identityManager.loadIdentity();
+        if (!getStatus().isKeyLinked && !(await network.isOnline())) return { status: "offline" };
         return { status: "ready", syncKey: await identityManager.getLinkedKey() };
       } catch (error) {
         log.warn("Linking the sync key failed", { error });
-        return { status: await getFailureStatus() };
+        return { status: "unavailable" };
       }
     },
 
@@ -115,7 +113,7 @@ function createCloudMethods({ adapters, store, log, getStatus, updateStatus }) {
         return result;
       } catch (error) {
         log.warn("Joining with a sync key failed", { error });
-        return getFailureStatus();
+        return "unavailable";
       }
     },
   };

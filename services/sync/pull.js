@@ -1,6 +1,6 @@
 import { decryptDocuments } from "./encryption";
 
-export const PULL_PAGE_SIZE = 1_000;
+const PULL_PAGE_SIZE = 1_000;
 
 /** Stores the records before the cursor, so that an interrupted page is pulled again. */
 async function mergePage({ adapters, store, checkpoints, session, log }, documents) {

@@ -1,7 +1,7 @@
 import { MAX_PAYLOAD_BYTES } from "../../domain/sync/payload";
 import { encryptRecords } from "./encryption";
 
-export const PUSH_BATCH_SIZE = 200;
+const PUSH_BATCH_SIZE = 200;
 /** Keeps a commit of long records within the timeout on a slow connection, and under Firestore's 10 MiB limit. */
 export const MAX_BATCH_BYTES = 512 * 1024;
 

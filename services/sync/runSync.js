@@ -1,6 +1,6 @@
 import { replicateRecords } from "./replicate";
 
-export const SLOW_SIGN_IN_MS = 8_000;
+const SLOW_SIGN_IN_MS = 8_000;
 const PROBLEMS_BY_ERROR_CODE = {
   "permission-denied": "refused",
   "storage/write-failed": "storageFailed",

@@ -1,6 +1,6 @@
 import debounce from "lodash.debounce";
 
-export const EDIT_DEBOUNCE_MS = 5_000;
+const EDIT_DEBOUNCE_MS = 5_000;
 const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 

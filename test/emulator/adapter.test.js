@@ -1,13 +1,11 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { setLogLevel } from "firebase/app";
 import { buildEvent } from "../support/builders";
 import { createDevice, createDevicePair, syncDevices } from "../support/sync/devices";
 import { createEmulatorServer, readEmulatorAddresses } from "../support/sync/emulatorServer";
 
 const server = createEmulatorServer();
 
-beforeAll(() => setLogLevel("silent"));
 afterEach(() => server.closeClients());
 
 test("several batches and pages deliver every record", async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setLogLevel } from "firebase/app";
 import { inMemoryPersistence } from "firebase/auth";
 import { createFirebaseCloud } from "../../../adapters/firebase";
 
@@ -18,6 +19,8 @@ export function readEmulatorAddresses() {
 
 /** The counterpart of createFakeCloudServer whose clients are the real adapter on the Firebase emulators. */
 export function createEmulatorServer() {
+  // The SDK logs each failed request, and the tests cause many on purpose.
+  setLogLevel("silent");
   const clients = [];
   return {
     createClient(emulators = readEmulatorAddresses()) {
