@@ -3,7 +3,7 @@ import { AppError } from "../../domain/errors";
 import { listReferencedImageIds } from "../../domain/images";
 import { readArchive, validateArchive } from "./archiveReader";
 import { calculateSha256 } from "./calculateSha256";
-import { assertNotCancelled, startPhase } from "./progress";
+import { assertNotCancelled, startPhase, waitUntilAborted } from "./progress";
 
 /**
  * Reads backups. options is { signal, onProgress }, as startPhase describes. archive is the result of pickArchive:
@@ -38,7 +38,9 @@ export function createBackupImporter({ adapters, store, media, sync, log, cacheF
   /** Pulls, so that the restore also replaces the other devices' edits, but never more than the user agreed to. */
   async function pullBeforeRestore(archive, confirmedCounts, options) {
     startPhase("syncing", 0, options);
-    await sync.syncNow();
+    // On a stalled connection syncNow takes until its timeout, and Cancel must not wait for that.
+    await Promise.race([sync.syncNow(), waitUntilAborted(options.signal)]);
+    assertNotCancelled(options.signal);
     const addedCounts = countAddedRecords(archive);
     if (Object.keys(addedCounts).some((name) => addedCounts[name] > confirmedCounts[name])) {
       throw new AppError("backup/records-added", "Sync pulled records that the confirmation did not count");
@@ -62,26 +64,27 @@ export function createBackupImporter({ adapters, store, media, sync, log, cacheF
     /** Removes the picker's copy of the file. Call it once for each archive, restored or not. */
     closeArchive: (archive) => cacheFiles.removeFile(archive.uri),
 
-    /** Returns { recordCounts, addedCounts, missingImageCount }; the last two compare archive with the device. */
+    /** Counts the students, endorsements, documents and events that restoring archive would remove. */
+    countAddedRecords,
+
+    /** Returns { recordCounts, missingImageCount }; the latter is what importMissingImages would add. */
     async summarizeArchive(archive) {
       return {
         missingImageCount: (await listMissingImageFiles(archive)).length,
         recordCounts: countVisibleRecords(archive.tables),
-        addedCounts: countAddedRecords(archive),
       };
     },
 
     /**
      * Images are imported first, and no old image is removed until store.replaceAll has switched to the new records
      * in one write. An interruption therefore leaves all of the old data or all of the new.
+     * confirmedCounts is the result of countAddedRecords that the user agreed to.
      */
-    async restoreArchive(archive, options = {}) {
+    async restoreArchive(archive, confirmedCounts, options = {}) {
       const { uri, manifest, tables, imageFiles } = archive;
-      const confirmedCounts = countAddedRecords(archive);
       await media.runWithoutCleanup(async () => {
         await importImages(uri, imageFiles, options);
         await pullBeforeRestore(archive, confirmedCounts, options);
-        assertNotCancelled(options.signal);
         startPhase("replacing", 0, options);
         await store.replaceAll(tables);
       });

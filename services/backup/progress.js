@@ -21,3 +21,8 @@ export function startPhase(phase, totalCount, { signal, onProgress }) {
 export function assertNotCancelled(signal) {
   if (signal?.aborted) throw new AppError("backup/cancelled", "signal was aborted");
 }
+
+/** Never resolves when signal is undefined. */
+export function waitUntilAborted(signal) {
+  return new Promise((resolve) => signal?.addEventListener("abort", resolve));
+}

@@ -46,14 +46,15 @@ export async function createDevice({ seed = buildBackupSeed(), imageIds = IMAGE_
   return device;
 }
 
-/** Returns the visible records and the images of device, for comparison. */
+/** Returns the visible records and the images of device, for comparison. Thumbnails are a cache, and are excluded. */
 export function readDeviceData({ adapters, services: { store } }) {
+  const images = [...adapters.mediaStore.images].filter(([imageId]) => !imageId.endsWith("_thumbnail"));
   return {
     instructor: store.getInstructor(),
     wordings: store.listOwnWordings(),
     templates: store.listOwnTemplates(),
     students: store.listStudentRecords(),
-    images: Object.fromEntries([...adapters.mediaStore.images].map(([imageId, bytes]) => [imageId, [...bytes]])),
+    images: Object.fromEntries(images.map(([imageId, bytes]) => [imageId, [...bytes]])),
   };
 }
 
@@ -67,8 +68,12 @@ export function pickArchiveBytes({ adapters, services }, archiveBytes, options) 
   return services.backup.pickArchive(options);
 }
 
+export function confirmAndRestore({ services: { backup } }, archive, options) {
+  return backup.restoreArchive(archive, backup.countAddedRecords(archive), options);
+}
+
 export async function restoreArchiveBytes(device, archiveBytes, options) {
-  return device.services.backup.restoreArchive(await pickArchiveBytes(device, archiveBytes, options), options);
+  return confirmAndRestore(device, await pickArchiveBytes(device, archiveBytes, options), options);
 }
 
 export function readJsonEntry(archiveBytes, name) {

@@ -1,1 +1,3 @@
-export const BACKUP_ROUTES = {};
+import BackupScreen from "./BackupScreen";
+
+export const BACKUP_ROUTES = { Backup: BackupScreen };

@@ -1,1 +1,4 @@
-export const SETTINGS_ROUTES = {};
+import HelpScreen from "./HelpScreen";
+import InstructorProfileScreen from "./InstructorProfileScreen";
+
+export const SETTINGS_ROUTES = { Help: HelpScreen, InstructorProfile: InstructorProfileScreen };

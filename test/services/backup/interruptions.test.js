@@ -1,4 +1,5 @@
 import {
+  confirmAndRestore,
   createArchiveBytes,
   createCancellingOptions,
   createDevice,
@@ -66,7 +67,7 @@ async function restoreUntilKilled(device, killedLabel) {
       resolve();
       await new Promise(() => {});
     });
-    device.services.backup.restoreArchive(archive);
+    confirmAndRestore(device, archive);
   });
 }
 
@@ -78,7 +79,7 @@ async function restoreUntilStorageFails(device, failingLabel) {
     isFailing ||= label === failingLabel;
     if (isFailing) throw new Error("ENOSPC");
   });
-  const [{ status }] = await Promise.allSettled([device.services.backup.restoreArchive(archive)]);
+  const [{ status }] = await Promise.allSettled([confirmAndRestore(device, archive)]);
   return status === "fulfilled" ? "new" : "old";
 }
 
@@ -100,7 +101,7 @@ test("RESTORE_WRITES lists every write of a restore", async () => {
   const archive = await pickArchiveBytes(device, archiveBytes);
   const labels = [];
   interceptWrites(device.adapters, (label) => labels.push(label));
-  await device.services.backup.restoreArchive(archive);
+  await confirmAndRestore(device, archive);
   expect(labels).toEqual(RESTORE_WRITES.map(([label]) => label));
 });
 

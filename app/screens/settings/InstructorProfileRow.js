@@ -1,0 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import IconTile from "../../../components/IconTile";
+import ListRow from "../../../components/ListRow";
+import { useInstructor } from "../../../context/useRecords";
+import useToday from "../../../context/useToday";
+import { formatCertificate, getSignerEndDate } from "../../../domain/signer";
+import { joinDetails } from "../../../domain/text";
+
+export default function InstructorProfileRow() {
+  const navigation = useNavigation();
+  const instructor = useInstructor();
+  const today = useToday();
+  const endDate = getSignerEndDate(instructor);
+  const hasLapsed = endDate !== null && endDate < today;
+  const details = joinDetails(formatCertificate(instructor), hasLapsed && "Date has passed");
+
+  return (
+    <ListRow
+      leading={<IconTile icon="id-card-outline" tone={hasLapsed ? "error" : "primary"} />}
+      title={instructor.name || "Instructor profile"}
+      subtitle={details || "Add your name and certificate to sign endorsements"}
+      onPress={() => navigation.navigate("InstructorProfile")}
+    />
+  );
+}
