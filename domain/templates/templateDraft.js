@@ -1,18 +1,17 @@
 // A draft is a template in the editor: { name, pathType, rating, items }. Each item has its final id, and no order.
-import { array, object, string } from "yup";
+import { object, string } from "yup";
 import { MAX_NAME_LENGTH, MAX_TEMPLATE_ITEM_COUNT, MAX_TITLE_LENGTH } from "../../constants/limits";
 import { foldText, formatCount, normalizeLine } from "../text";
 
 export const EMPTY_DRAFT = { name: "", pathType: "part61", rating: null, items: [] };
 
-export const ITEM_LIMIT_MESSAGE = `A template holds up to ${MAX_TEMPLATE_ITEM_COUNT} items.`;
+const ITEM_LIMIT_MESSAGE = `A template holds up to ${MAX_TEMPLATE_ITEM_COUNT} items.`;
 
 export const TEMPLATE_SCHEMA = object({
   name: string()
     .transform(normalizeLine)
     .required("Enter a name.")
     .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
-  items: array().min(1, "Add at least one item.").max(MAX_TEMPLATE_ITEM_COUNT, ITEM_LIMIT_MESSAGE),
 });
 
 export const TEMPLATE_ITEM_SCHEMA = object({
@@ -64,6 +63,12 @@ export function moveItem(items, itemId, offset) {
   const index = items.findIndex((item) => item.id === itemId);
   if (index === -1 || !items[index + offset]) return items;
   return insertItem(removeItem(items, itemId), index + offset, items[index]);
+}
+
+/** Returns the reason why a template cannot have itemCount items, or undefined when it can. */
+export function findItemCountError(itemCount) {
+  if (itemCount === 0) return "Add at least one item.";
+  return itemCount > MAX_TEMPLATE_ITEM_COUNT ? ITEM_LIMIT_MESSAGE : undefined;
 }
 
 /** Returns the reason why the pasted titles cannot join itemCount existing items, or undefined when they can. */

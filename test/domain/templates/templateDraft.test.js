@@ -1,12 +1,16 @@
-import { createDraft, findPasteError, moveItem, TEMPLATE_SCHEMA } from "../../../domain/templates/templateDraft";
-import { buildTemplate } from "../../support/builders";
+import { findItemCountError, findPasteError, moveItem, TEMPLATE_SCHEMA } from "../../../domain/templates/templateDraft";
+
+test("requires a name", () => {
+  expect(() => TEMPLATE_SCHEMA.validateSync({ name: "  " })).toThrow("Enter a name.");
+});
 
 test.each([
-  ["Enter a name.", { name: "  " }],
-  ["Add at least one item.", { itemCount: 0 }],
-  ["A template holds up to 500 items.", { itemCount: 501 }],
-])("reports %j", (expected, overrides) => {
-  expect(() => TEMPLATE_SCHEMA.validateSync(createDraft(buildTemplate(overrides)))).toThrow(expected);
+  [0, "Add at least one item."],
+  [1, undefined],
+  [500, undefined],
+  [501, "A template holds up to 500 items."],
+])("validates an item count of %i", (itemCount, expected) => {
+  expect(findItemCountError(itemCount)).toBe(expected);
 });
 
 test.each([

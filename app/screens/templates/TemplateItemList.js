@@ -1,0 +1,60 @@
+import { useCallback } from "react";
+import { StyleSheet } from "react-native";
+import DraggableFlatList from "react-native-draggable-flatlist";
+import ContentColumn from "../../../components/ContentColumn";
+import { SPACING } from "../../../constants/theme";
+import { useServices } from "../../../context/ServicesContext";
+import TemplateItemRow from "./TemplateItemRow";
+
+/** Leaves short and sideways movements to the scroll view and the back swipe. */
+const DRAG_ACTIVATION_DISTANCE = 12;
+/** In screen heights. Every mounted row re-renders when a drag starts, so the default of 21 is too many. */
+const WINDOW_SIZE = 5;
+
+const getItemKey = (item) => item.id;
+
+/** The editor's reorderable list. actions comes from useDraftItems. */
+export default function TemplateItemList({ items, actions, header, footer, onEdit }) {
+  const { haptics } = useServices().device;
+
+  const renderItem = useCallback(
+    ({ item, getIndex, drag, isActive }) => (
+      <TemplateItemRow
+        item={item}
+        index={getIndex()}
+        isDragging={isActive}
+        onDragStart={drag}
+        onEdit={onEdit}
+        onOpenMenu={actions.openItemMenu}
+        onMove={actions.moveItemBy}
+      />
+    ),
+    [actions, onEdit],
+  );
+
+  return (
+    <DraggableFlatList
+      data={items}
+      // The list memoizes a row by its item, so without this a moved row would keep its old number.
+      extraData={items}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
+      ListHeaderComponent={<ContentColumn style={styles.header}>{header}</ContentColumn>}
+      ListFooterComponent={<ContentColumn style={styles.footer}>{footer}</ContentColumn>}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      windowSize={WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onDragBegin={() => haptics.playLightImpact()}
+      onDragEnd={({ data }) => actions.setItems(data)}
+      containerStyle={styles.list}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { gap: SPACING.md, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.md, paddingBottom: SPACING.xl },
+});
