@@ -1,1 +1,3 @@
-export const STUDENT_DETAIL_ROUTES = {};
+import StudentDetailScreen from "./StudentDetailScreen";
+
+export const STUDENT_DETAIL_ROUTES = { StudentDetail: StudentDetailScreen };

@@ -1,0 +1,73 @@
+import { format } from "date-fns/format";
+import { StyleSheet } from "react-native";
+import AppText from "../../../components/AppText";
+import Card from "../../../components/Card";
+import ListRow from "../../../components/ListRow";
+import StatusChip from "../../../components/StatusChip";
+import { EVENT_RESULT_LABELS } from "../../../constants/labels";
+import { RATINGS_BY_ID } from "../../../constants/ratings";
+import { SPACING } from "../../../constants/theme";
+import { useServices } from "../../../context/ServicesContext";
+import useToday from "../../../context/useToday";
+import { formatDate, formatTime, toLocalInstant } from "../../../domain/dates";
+import { getDisplayDate, getEventTitle } from "../../../domain/events";
+import { isPassedKnowledgeTest } from "../../../domain/status/knowledgeTestStatus";
+import { joinDetails } from "../../../domain/text";
+import CheckridePrerequisites from "../expiry/CheckridePrerequisites";
+import RetestDeadline from "../expiry/RetestDeadline";
+import EventDateTile from "./EventDateTile";
+import KnowledgeTestValidity from "./KnowledgeTestValidity";
+
+const RESULT_STYLES = {
+  pass: { tone: "success", icon: "checkmark-circle" },
+  fail: { tone: "error", icon: "close-circle" },
+  discontinued: { tone: "warning", icon: "pause-circle" },
+};
+const NEEDS_RESULT_CHIP = { tone: "warning", icon: "help-circle", label: "Add result" };
+
+/** Returns StatusChip props, or null for an event that is still to come. */
+function getResultChip({ result, score, at }, now) {
+  if (result === "pending") return at <= now.toISOString() ? NEEDS_RESULT_CHIP : null;
+  return { ...RESULT_STYLES[result], label: joinDetails(EVENT_RESULT_LABELS[result], score !== null && `${score}%`) };
+}
+
+export default function EventCard({ studentRecords, event, onPress }) {
+  const { calendar } = useServices();
+  const today = useToday();
+  const date = getDisplayDate(event);
+  const title = getEventTitle(event);
+  const ratingLabel = RATINGS_BY_ID[event.rating]?.label;
+  const chip = getResultChip(event, calendar.getNow());
+  // The tile has no year, so the text gives it when it is not the current one.
+  const dayText = date.slice(0, 4) === today.slice(0, 4) ? format(toLocalInstant(date), "EEE") : `${formatDate(date)},`;
+  const timeText = formatTime(event.at);
+  const spokenParts = [title, ratingLabel, formatDate(date), timeText, event.examiner, chip?.label];
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        aria-label={spokenParts.filter(Boolean).join(", ")}
+        title={title}
+        subtitle={ratingLabel}
+        leading={<EventDateTile at={toLocalInstant(date)} />}
+        trailing={chip ? <StatusChip {...chip} /> : undefined}
+        onPress={onPress}
+      >
+        <AppText variant="detail" color="textSecondary">
+          {joinDetails(`${dayText} ${timeText}`, event.examiner)}
+        </AppText>
+      </ListRow>
+      {event.notes !== "" && (
+        <AppText variant="detail" numberOfLines={4} style={styles.block}>
+          {event.notes}
+        </AppText>
+      )}
+      {isPassedKnowledgeTest(event) && <KnowledgeTestValidity studentRecords={studentRecords} event={event} />}
+      <RetestDeadline studentRecords={studentRecords} event={event} style={styles.block} />
+      <CheckridePrerequisites studentRecords={studentRecords} event={event} style={styles.block} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+});
