@@ -6,7 +6,7 @@ const TOO_LONG_MESSAGE = `Use ${MAX_NAME_LENGTH} characters or fewer.`;
 const isWithinLimit = (text = "") => [...text].length <= MAX_NAME_LENGTH;
 
 /** Example: "# 1234567 cfi" becomes "1234567CFI". */
-function normalizeCertNumber(text) {
+export function normalizeCertNumber(text) {
   return normalizeLine(text).replace(/[#\s]/g, "").toUpperCase();
 }
 

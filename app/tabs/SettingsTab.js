@@ -12,6 +12,7 @@ import BackupSettingsRow from "../screens/backup/BackupSettingsRow";
 import ReminderSettingsRow from "../screens/reminders/ReminderSettingsRow";
 import InstructorProfileRow from "../screens/settings/InstructorProfileRow";
 import ThemeRow from "../screens/settings/ThemeRow";
+import SyncSettingsRows from "../screens/sync/SyncSettingsRows";
 
 export default function SettingsTab({ navigation }) {
   const wordingCount = useOwnWordings().length;
@@ -26,6 +27,7 @@ export default function SettingsTab({ navigation }) {
 
       <GroupHeading title="Your records" />
       <CardList>
+        <SyncSettingsRows />
         <BackupSettingsRow />
         <ListRow
           leading={<IconTile icon="trash-outline" />}
