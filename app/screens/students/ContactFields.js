@@ -49,7 +49,7 @@ export default function ContactFields({ form, studentId }) {
       </View>
       {problem === "denied" && (
         <Banner
-          message="To fill from Contacts, allow access in system settings. You can still type the details below."
+          message="Allow Contacts access in system settings, or type the details."
           action={{ label: "Open Settings", onPress: () => runWithRetry(linking.openSettings) }}
         />
       )}

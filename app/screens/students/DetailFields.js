@@ -30,7 +30,6 @@ export default function DetailFields({ form, isInitiallyExpanded }) {
   return (
     <Card isPadded={false}>
       <ListRow
-        aria-label="More details"
         aria-expanded={isExpanded}
         title="More details"
         subtitle={`${middleNameSummary}, certificate, status, notes`}

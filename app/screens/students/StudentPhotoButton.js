@@ -34,17 +34,23 @@ export default function StudentPhotoButton({ form, studentId }) {
   }
 
   return (
-    <Touchable aria-label={hasPhoto ? "Change photo" : "Add photo"} onPress={editPhoto}>
+    <View>
       <Avatar
         initials={getInitials(form.values)}
         colorKey={studentId ?? ""}
         imageUri={photoUri || storedUri}
         size={AVATAR_SIZE}
       />
-      <View style={[styles.badge, { backgroundColor: colors.primary, borderColor: colors.background }]}>
-        <Icon name="camera" size={12} color="onPrimary" />
-      </View>
-    </Touchable>
+      <Touchable
+        aria-label={hasPhoto ? "Change photo" : "Add photo"}
+        onPress={editPhoto}
+        style={StyleSheet.absoluteFill}
+      >
+        <View style={[styles.badge, { backgroundColor: colors.primary, borderColor: colors.background }]}>
+          <Icon name="camera" size={12} color="onPrimary" />
+        </View>
+      </Touchable>
+    </View>
   );
 }
 

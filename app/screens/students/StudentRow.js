@@ -12,36 +12,31 @@ import { listStudentBadges } from "../../../domain/studentSummary";
 import { joinDetails } from "../../../domain/text";
 import StudentAvatar from "../../common/StudentAvatar";
 
+/** Example: "Part 141 • Private Pilot • Stage 2". A path that the template's name repeats appears once. */
+function describeTraining({ student, template, stage }) {
+  const pathLabel = TRAINING_PATH_LABELS[student.trainingPath];
+  const templateName = template?.name.replace(` (${pathLabel})`, "") ?? "No template";
+  return joinDetails(pathLabel, templateName, stage && `Stage\u00a0${stage}`);
+}
+
 function StudentRow({ summary, today, onPress }) {
-  const { student, template, completion, stage } = summary;
-  const name = getDisplayName(student);
+  const { student, completion } = summary;
   const hasPercentage = completion.percentage !== null;
-  const details = [
-    TRAINING_PATH_LABELS[student.trainingPath],
-    template?.name ?? "No template",
-    stage && `Stage\u00a0${stage}`,
-  ];
   const badges = listStudentBadges(summary, today);
-  const spokenParts = [
-    name,
-    ...details,
-    hasPercentage && `${completion.percentage}% complete`,
-    ...badges.map((badge) => badge.label),
-  ];
 
   return (
     <ContentColumn style={styles.cell}>
-      <Card aria-label={spokenParts.filter(Boolean).join(", ")} onPress={() => onPress(student.id)} style={styles.card}>
+      <Card onPress={() => onPress(student.id)} style={styles.card}>
         <StudentAvatar student={student} />
         <View style={styles.content}>
           <View style={styles.titleRow}>
             <AppText weight="medium" style={styles.name}>
-              {name}
+              {getDisplayName(student)}
             </AppText>
             {hasPercentage && <AppText weight="medium">{completion.percentage}%</AppText>}
           </View>
           <AppText variant="detail" color="textSecondary">
-            {joinDetails(...details)}
+            {describeTraining(summary)}
           </AppText>
           {hasPercentage && <ProgressBar percentage={completion.percentage} isAnimated={false} style={styles.bar} />}
           {badges.length > 0 && (

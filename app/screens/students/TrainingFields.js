@@ -44,7 +44,7 @@ export default function TrainingFields({ form, isNewStudent }) {
         <FieldFrame label="Checklist">
           <Card isPadded={false}>
             <ListRow
-              aria-label={`Checklist, ${title}`}
+              aria-label={`Checklist, ${title}, ${subtitle}`}
               title={title}
               subtitle={subtitle}
               leading={<IconTile icon="clipboard-outline" tone={template ? "primary" : "neutral"} />}

@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useRef } from "react";
 import { StyleSheet } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import ContentColumn from "../../../components/ContentColumn";
@@ -16,6 +16,23 @@ const getItemKey = (item) => item.id;
 /** The editor's reorderable list. actions comes from useDraftItems. */
 export default function TemplateItemList({ items, actions, header, footer, onEdit }) {
   const { haptics } = useServices().device;
+  const isStationaryDragRef = useRef(false);
+
+  function handleDragBegin() {
+    isStationaryDragRef.current = true;
+    haptics.playLightImpact();
+  }
+
+  function handleDragMove() {
+    isStationaryDragRef.current = false;
+  }
+
+  /** A slow tap on a handle starts a drag, so a drag that goes nowhere opens the menu as the tap would have. */
+  function handleDragEnd({ data, from, to }) {
+    if (from !== to) actions.setItems(data);
+    else if (isStationaryDragRef.current) actions.openItemMenu(data[from]);
+    isStationaryDragRef.current = false;
+  }
 
   const renderItem = useCallback(
     ({ item, getIndex, drag, isActive }) => (
@@ -45,8 +62,9 @@ export default function TemplateItemList({ items, actions, header, footer, onEdi
       windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      onDragBegin={() => haptics.playLightImpact()}
-      onDragEnd={({ data }) => actions.setItems(data)}
+      onDragBegin={handleDragBegin}
+      onPlaceholderIndexChange={handleDragMove}
+      onDragEnd={handleDragEnd}
       containerStyle={styles.list}
       style={styles.list}
     />
