@@ -31,12 +31,17 @@ export function createDraft({ wordingId, bundleId, renewedEndorsementId, values,
     rating: rating ?? renewed?.rating ?? null,
     recommendationCode: null,
     issuedAt: today,
+    isIssueDateChosen: false,
     values: { ...filterValues(renewed?.values ?? {}, isCarriedOver), ...values },
     textEdits: {},
     endDates: {},
     isOtherInstructor: false,
     otherInstructor: { name: "", certNumber: "", certExpiry: null, certExpiryKind: "recentExperience" },
   };
+}
+
+export function changeIssueDate(draft, issuedAt) {
+  return { ...draft, issuedAt, isIssueDateChosen: true };
 }
 
 /** Returns draft for another rating or testKind, without the typed values that named the previous test. */

@@ -1,6 +1,7 @@
 import { TEST_KIND_LABELS } from "../../constants/ratings";
 import { isValidDate } from "../dates";
 import { calculateExpiryDate } from "../expiry";
+import { normalizeCertNumber } from "../instructorForm";
 import { normalizeLine } from "../text";
 import { isOnFile, listBundleWordings } from "./bundles";
 import { findDraftWording } from "./draft";
@@ -15,7 +16,7 @@ function createSigner({ isOtherInstructor, otherInstructor }, instructor) {
   const { name, certNumber, certExpiry, certExpiryKind } = isOtherInstructor ? otherInstructor : instructor;
   return {
     name: normalizeLine(name),
-    certNumber: normalizeLine(certNumber),
+    certNumber: normalizeCertNumber(certNumber),
     certExpiry,
     certExpiryKind,
     signatureImageId: isOtherInstructor ? null : instructor.signatureImageId,
@@ -84,5 +85,6 @@ export function evaluateDraft(draft, context) {
   const allValues = { ...values, ...getAutomaticValues(studentRecords.student, signer, draft.issuedAt) };
   const entries = wordings.map((included) => createEntry(included, draft, { allValues, signer, ...test }));
   const fieldNames = listFieldNames(wordings);
-  return { ...test, issuedAt: draft.issuedAt, signer, fieldNames, values, entries, omittedWordings };
+  const { issuedAt, isIssueDateChosen } = draft;
+  return { ...test, issuedAt, isIssueDateChosen, signer, fieldNames, values, entries, omittedWordings };
 }

@@ -5,6 +5,7 @@ import { getSignerEndDate } from "../signer";
 import { PAST_DATE_FIELDS } from "./fields";
 import { findUnknownBlank, formatValue, listPlaceholderNames } from "./text";
 import { findMismatchedField } from "./textEdit";
+import { findAddedTimeLimit } from "./timeLimit";
 
 /** SFAR 73 2(b): the Robinson flight review is due within 12 calendar months of the endorsement. */
 const MAX_REVIEW_MONTH_COUNT = 12;
@@ -52,8 +53,11 @@ export function findTextError({ wording, body, endorsement: { text, values } }) 
   return findLengthError(text, MAX_TEXT_LENGTH);
 }
 
-function findEndDateError({ periodEnd, endDate }, issuedAt) {
-  if (endDate === null) return null;
+function findEndDateError({ wording, endorsement, periodEnd, endDate }, issuedAt) {
+  if (endDate === null) {
+    const timeLimit = findAddedTimeLimit(endorsement.text, wording);
+    return timeLimit && `The wording says “${timeLimit}”. Choose that end date so it’s tracked.`;
+  }
   if (!isValidDate(endDate) || endDate < issuedAt) return "Choose the issue date or a later one.";
   return periodEnd && endDate > periodEnd ? `This can’t be later than ${formatDate(periodEnd)}.` : null;
 }
@@ -66,7 +70,7 @@ function findLapseError(signer, issuedAt) {
   return `${owner} ${lapse} on ${formatDate(endDate)}, before this issue date.`;
 }
 
-function listSignerErrors({ signer, issuedAt, entries }) {
+function listSignerErrors({ signer, issuedAt, isIssueDateChosen, entries }) {
   const isInText = (name) => entries.some(({ body }) => body.includes(`{${name}}`));
   const isDateMissing = isInText("instructorCertExpiry") && !getSignerEndDate(signer);
   const lapseError = findLapseError(signer, issuedAt);
@@ -74,6 +78,8 @@ function listSignerErrors({ signer, issuedAt, entries }) {
     const isNumberMissing = isInText("instructorCertNumber") && !signer.certNumber;
     return [
       ["otherInstructor.name", signer.name ? findLengthError(signer.name, MAX_TITLE_LENGTH) : "Enter their name."],
+      // The default, today, would restart the period of an endorsement that was signed earlier.
+      ["issuedAt", !isIssueDateChosen && "Choose the date they signed."],
       [
         "otherInstructor.certNumber",
         isNumberMissing ? "This wording needs their number." : findLengthError(signer.certNumber, MAX_TITLE_LENGTH),

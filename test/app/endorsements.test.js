@@ -77,12 +77,16 @@ describe("the editor", () => {
   });
 
   test("records an endorsement under another instructor's name", async () => {
-    const { listEndorsements } = await openFirstSolo();
+    const { adapters, listEndorsements } = await openFirstSolo();
     await pressRadio("Another instructor");
     await enterText("Their name", "Sam Lee");
+    await chooseDate(adapters, "Date they signed", "2027-01-05");
     await issueAndConfirm();
 
-    expect(listEndorsements()[0].signer).toMatchObject({ name: "Sam Lee", isOtherInstructor: true });
+    expect(listEndorsements()[2]).toMatchObject({
+      expiresAt: "2027-04-05",
+      signer: { name: "Sam Lee", isOtherInstructor: true },
+    });
   });
 
   test("says so when the student is deleted meanwhile", async () => {

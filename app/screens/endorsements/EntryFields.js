@@ -16,7 +16,7 @@ export default function EntryFields({ form, entry, errors, isOnlyEntry }) {
   const { wording, body, inputText, periodEnd, endDate, endorsement } = entry;
   const textPath = `textEdits.${wording.id}`;
   const endDatePath = `endDates.${wording.id}`;
-  const isEndDateShown = isEndDateRequested || endDate !== null;
+  const isEndDateShown = isEndDateRequested || endDate !== null || endDatePath in errors;
   const isTextEdited = body !== wording.body;
   const endDateAction = wording.validity.kind === "none" ? "Add an end date" : "Set an earlier end date";
   const getSpokenLabel = (label) => (isOnlyEntry ? label : `${label}, ${wording.title}`);

@@ -1,6 +1,8 @@
 import { StyleSheet } from "react-native";
 import AppText from "../../../components/AppText";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** Shows the segments of an endorsement's text, with the filled values in bold. */
 export default function FilledText({ segments, color }) {
   return (
@@ -11,7 +13,7 @@ export default function FilledText({ segments, color }) {
             {text}
           </AppText>
         ) : (
-          text
+          text.replaceAll("§ ", `§${NO_BREAK_SPACE}`)
         ),
       )}
     </AppText>

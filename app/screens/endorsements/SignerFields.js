@@ -9,6 +9,7 @@ import IconTile from "../../../components/IconTile";
 import ListRow from "../../../components/ListRow";
 import TextField from "../../../components/TextField";
 import { CERT_EXPIRY_KIND_LABELS } from "../../../constants/labels";
+import { changeIssueDate } from "../../../domain/endorsements/draft";
 import { toOptions } from "../../../domain/forms";
 import { formatCertificate } from "../../../domain/signer";
 
@@ -33,7 +34,7 @@ function OtherInstructorFields({ form, errors }) {
         autoCapitalize="words"
         autoCorrect={false}
         nextRef={certNumberRef}
-        hint="Set the issue date to the one in the logbook. Your signature is never added."
+        hint="It’s recorded under this name, without your signature."
         {...bindField(bindTextField, "name")}
       />
       <TextField
@@ -43,8 +44,14 @@ function OtherInstructorFields({ form, errors }) {
         autoCorrect={false}
         {...bindField(bindTextField, "certNumber")}
       />
+      <DateField
+        label="Date they signed"
+        value={form.values.isIssueDateChosen ? form.values.issuedAt : null}
+        error={errors.issuedAt}
+        onChange={(date) => form.setValues(changeIssueDate(form.values, date))}
+      />
       <ChipGroup
-        label="Date on their signature line"
+        label="Date after their number"
         options={CERT_EXPIRY_KIND_OPTIONS}
         {...bindField(bindValueField, "certExpiryKind")}
       />

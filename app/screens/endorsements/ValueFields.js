@@ -4,6 +4,7 @@ import DateField from "../../../components/DateField";
 import FieldRow from "../../../components/FieldRow";
 import { PLACEHOLDERS } from "../../../constants/placeholders";
 import { formatShortDate } from "../../../domain/dates";
+import { changeIssueDate } from "../../../domain/endorsements/draft";
 import { PAST_DATE_FIELDS } from "../../../domain/endorsements/fields";
 import ValueTextField from "./ValueTextField";
 
@@ -38,7 +39,11 @@ export default function ValueFields({ form, evaluation, errors, context }) {
     <>
       {requiredNames.map(renderTextField)}
       <FieldRow minWidth={150}>
-        <DateField label="Issue date" value={issuedAt} onChange={(date) => form.setFieldValue("issuedAt", date)} />
+        <DateField
+          label="Issue date"
+          value={issuedAt}
+          onChange={(date) => form.setValues(changeIssueDate(form.values, date))}
+        />
         {fieldNames.filter(isDateField).map((name) => (
           <DateField
             key={name}

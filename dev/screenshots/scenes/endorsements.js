@@ -1,5 +1,7 @@
+import * as sharedSteps from "../steps";
+
 // Each helper returns a step: a function of the page.
-const pressButton = (name) => (page) => page.getByRole("button", { name, exact: true }).first().click();
+const pressButton = (name) => (page) => sharedSteps.pressButton(page, name);
 const pressRadio = (name) => (page) => page.getByRole("radio", { name, exact: true }).click();
 const enterText = (name, text) => (page) => page.getByRole("textbox", { name, exact: true }).fill(text);
 const enterQuery = (query) => (page) => page.getByRole("searchbox").fill(query);
@@ -16,15 +18,8 @@ const runSteps =
   };
 
 const chooseDate = (label, date) =>
-  runSteps(
-    pressButton(new RegExp(`^${label},`)),
-    (page) => page.getByLabel("Type a date").fill(date),
-    pressButton("Done"),
-  );
-const openSection = (name) =>
-  runSteps(enterQuery(name), pressButton(new RegExp(`^${name}`)), (page) =>
-    page.getByRole("tab", { name: "Endorsements" }).click(),
-  );
+  runSteps(pressButton(new RegExp(`^${label},`)), (page) => sharedSteps.chooseDate(page, date));
+const openSection = (name) => (page) => sharedSteps.openStudent(page, name, "Endorsements");
 const openPicker = (name) => runSteps(openSection(name), pressButton("Issue"));
 const openEditor = (name, title) => runSteps(openPicker(name), pressButton(new RegExp(`^${title}`)));
 
@@ -33,7 +28,7 @@ const openRenewal = runSteps(
   enterText("Limitations (optional)", "crosswind up to 8 kt"),
 );
 const issueAndConfirm = runSteps(pressButton(/^Issue( \d endorsements)?$/), pressButton("Issue and lock"));
-const openVoidSheet = runSteps(openSection("Maya"), pressButton(/^Solo: first 90 days/), pressButton("Void"));
+const openVoidSheet = runSteps(openSection("Maya"), pressButton(/^Solo: first 90 days.*172S/), pressButton("Void"));
 const openWordingList = runSteps(openPicker("Maya"), pressRadio("Mine"), pressButton("Write your own wording"));
 const writeWording = runSteps(
   openWordingList,

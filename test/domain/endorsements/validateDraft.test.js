@@ -6,7 +6,9 @@ const OTHER_INSTRUCTOR = { name: "Sam Lee", certNumber: "", certExpiry: null, ce
 
 function validateSolo({ values, ...draft } = {}, context) {
   const allValues = { makeModel: "Cessna 172", pilotCertificateNumber: "7654321", ...values };
-  return validateEvaluation(buildEvaluation({ wordingId: "soloInitial", values: allValues, ...draft }, context));
+  return validateEvaluation(
+    buildEvaluation({ wordingId: "soloInitial", values: allValues, isIssueDateChosen: true, ...draft }, context),
+  );
 }
 
 test.each([
@@ -37,6 +39,11 @@ test.each([
     "a retest without the kind of test",
     { wordingId: "retest", rating: "private", values: { trainingType: "ground" } },
     "values.testKind",
+  ],
+  [
+    "another instructor's endorsement with the default issue date",
+    { isOtherInstructor: true, otherInstructor: OTHER_INSTRUCTOR, isIssueDateChosen: false },
+    "issuedAt",
   ],
   ["another instructor without a name", { isOtherInstructor: true }, "otherInstructor.name"],
   [
@@ -75,5 +82,24 @@ describe("when recent experience ended on 2027-02-28", () => {
 
   test("accepts an endorsement that another instructor signed", () => {
     expect(validateSolo({ isOtherInstructor: true, otherInstructor: OTHER_INSTRUCTOR }, context)).toEqual({});
+  });
+});
+
+describe("a time limit in the limitations", () => {
+  test.each(["Expires 4/1/27", "exp. 04-01-2027", "valid for 30 days", "until April 1", "good thru 1 Apr"])(
+    "%j needs an end date",
+    (limitations) => {
+      expect(Object.keys(validateSolo({ values: { limitations } }))).toEqual(["endDates.soloInitial"]);
+    },
+  );
+
+  test("is accepted with an end date", () => {
+    expect(
+      validateSolo({ values: { limitations: "Expires 4/1/27" }, endDates: { soloInitial: "2027-04-01" } }),
+    ).toEqual({});
+  });
+
+  test.each(["until sunset", "runway 7/25 only", "dual every 14 days"])("is not found in %j", (limitations) => {
+    expect(validateSolo({ values: { limitations } })).toEqual({});
   });
 });
