@@ -1,4 +1,4 @@
-import { formatRetestName, RATINGS_BY_ID } from "../constants/ratings";
+import { RATINGS_BY_ID } from "../constants/ratings";
 import { getEventDate } from "./events";
 import { findPreviousAttempt } from "./retestDeadline";
 import { getDateStatus } from "./status/dateStatus";
@@ -91,7 +91,7 @@ function getRetestRequirement({ studentRecords, checkride, rating, endorsements,
       !/knowledge|written/i.test(endorsement.values.testName ?? "") &&
       isIssuedAfter(endorsement, previousAttempt),
   );
-  const fix = createEndorsementFix(RETEST_CODE, rating, { testName: formatRetestName(rating, "practical") });
+  const fix = createEndorsementFix(RETEST_CODE, rating, { testKind: "practical" });
   return { kind: "retest", label: "Retest endorsement", ...getEndorsementState(candidates, studentRecords, date), fix };
 }
 

@@ -9,10 +9,14 @@ const CREDIT_DAY_COUNT = 60;
 /** 14 CFR 61.39(g). */
 const INCREMENT_MONTH_COUNT = 2;
 
+function listCheckrides(events, ratingId) {
+  return events.filter((event) => event.type === "checkride" && event.rating === ratingId);
+}
+
 /** Returns the checkrides for ratingId that have a result, oldest first. */
 function listAttempts(events, ratingId) {
-  return events
-    .filter((event) => event.type === "checkride" && event.rating === ratingId && event.result !== "pending")
+  return listCheckrides(events, ratingId)
+    .filter((event) => event.result !== "pending")
     .sort(compareEventsByTime);
 }
 
@@ -49,12 +53,13 @@ function calculateDeadline(events, attempt) {
 /**
  * Returns { date, reason, attempt, firstAttempt, firstCreditEndDate }: the last day to finish the failed or discontinued
  * test that event is, or that event is scheduled to finish. reason is "credit", "increments" or "knowledgeTest".
- * Returns null for any other event, and once a later attempt has a result.
+ * Returns null for any other event. Only the latest attempt has a deadline, and a scheduled retest takes it over.
  */
 export function findRetestDeadline({ events }, event) {
   if (event.type !== "checkride") return null;
   const attempt = event.result === "pending" ? findPreviousAttempt(events, event) : event;
   if (!attempt || attempt.result === "pass") return null;
-  const hasLaterAttempt = listAttempts(events, event.rating).some((other) => compareEventsByTime(other, attempt) > 0);
-  return hasLaterAttempt ? null : calculateDeadline(events, attempt);
+  const successors =
+    event.result === "pending" ? listAttempts(events, event.rating) : listCheckrides(events, event.rating);
+  return successors.some((other) => compareEventsByTime(other, event) > 0) ? null : calculateDeadline(events, attempt);
 }

@@ -1,7 +1,6 @@
-import { RATINGS_BY_ID } from "../../constants/ratings";
 import { formatShortDate } from "../dates";
 import { joinDetails } from "../text";
-import { getEndorsementRating, PREPARATION_GROUP, PROFICIENCY_CHECK_GROUP, SOLO_GROUP } from "./scope";
+import { PREPARATION_GROUP, PROFICIENCY_CHECK_GROUP, SOLO_GROUP } from "./scope";
 
 const GROUP_NAMES = {
   [SOLO_GROUP]: "Solo",
@@ -32,13 +31,12 @@ export function getItemName({ sourceType, record }) {
   }
 }
 
-/** Returns what tells the item apart from others of its name: its aircraft, airspace, airport or rating. */
+/** Returns what tells the item apart from others of its name: its aircraft, airspace or airport. */
 function getItemQualifier({ sourceType, record }) {
-  if (sourceType === "knowledgeTest") return RATINGS_BY_ID[record.rating]?.label;
   if (sourceType !== "endorsement") return null;
   const { makeModel, airspace, airport } = record.values;
   if (record.scopeFields.includes("makeModel")) return makeModel;
-  return airspace || airport || RATINGS_BY_ID[getEndorsementRating(record)]?.label;
+  return airspace || airport;
 }
 
 /** Example: "Solo • Cessna 172S". */

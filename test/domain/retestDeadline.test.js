@@ -58,6 +58,6 @@ test("a first checkride has no deadline", () => {
   expect(findDeadline(buildCheckride("2027-02-01"))).toBeNull();
 });
 
-test("a failure has no deadline once the retest is passed", () => {
-  expect(findDeadline(buildFailure("2027-01-09"), buildCheckride("2027-02-01", { result: "pass" }))).toBeNull();
+test.each(["pending", "pass"])("a failure shows no deadline once its retest has the result %s", (result) => {
+  expect(findDeadline(buildFailure("2027-01-09"), buildCheckride("2027-02-01", { result }))).toBeNull();
 });

@@ -11,7 +11,7 @@ import { describeUnmetState, isRequirementMet } from "../../../domain/status/req
 import useFixNavigation from "./useFixNavigation";
 import useMedicalRequiredOption from "./useMedicalRequiredOption";
 
-function MetRequirement({ requirement: { label, state, endDate }, periodEndDate }) {
+function MetRequirement({ requirement: { label, state, endDate }, periodEndDate, isCompact }) {
   const today = useToday();
   let line = { icon: "checkmark-circle", iconColor: "success", text: label, spokenText: `${label}, on file` };
   if (state === "notRequired") {
@@ -20,7 +20,12 @@ function MetRequirement({ requirement: { label, state, endDate }, periodEndDate 
     line = { icon: "time", iconColor: "warning", text: `${label} ends ${formatShortDate(endDate, today)}` };
   }
   return (
-    <View role="listitem" accessible aria-label={line.spokenText ?? line.text} style={styles.metItem}>
+    <View
+      role="listitem"
+      accessible
+      aria-label={line.spokenText ?? line.text}
+      style={[styles.metItem, isCompact && styles.gridCell]}
+    >
       <Icon name={line.icon} size={18} color={line.iconColor} />
       <AppText variant="detail" style={styles.text}>
         {line.text}
@@ -56,8 +61,11 @@ function UnmetRequirement({ requirement, onPress }) {
   );
 }
 
-/** Lists requirements, each unmet one as a button that opens its fix. One that ends before periodEndDate says when. */
-export default function RequirementList({ student, requirements, periodEndDate }) {
+/**
+ * Lists requirements, each unmet one as a button that opens its fix. One that ends before periodEndDate says when.
+ * isCompact sets the met ones in two columns where they fit.
+ */
+export default function RequirementList({ student, requirements, periodEndDate, isCompact }) {
   const { showMenu } = useFeedback();
   const { openFix, sheet } = useFixNavigation();
   const medicalRequiredOption = useMedicalRequiredOption(student);
@@ -79,9 +87,14 @@ export default function RequirementList({ student, requirements, periodEndDate }
   return (
     <View style={styles.list}>
       {metRequirements.length > 0 && (
-        <View role="list" style={styles.grid}>
+        <View role="list" style={[styles.metList, isCompact && styles.grid]}>
           {metRequirements.map((requirement) => (
-            <MetRequirement key={requirement.kind} requirement={requirement} periodEndDate={periodEndDate} />
+            <MetRequirement
+              key={requirement.kind}
+              requirement={requirement}
+              periodEndDate={periodEndDate}
+              isCompact={isCompact}
+            />
           ))}
         </View>
       )}
@@ -99,8 +112,10 @@ export default function RequirementList({ student, requirements, periodEndDate }
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, marginBottom: 2 },
-  metItem: { flexGrow: 1, flexBasis: 150, minWidth: "45%", flexDirection: "row", gap: 6 },
+  metList: { gap: SPACING.sm, marginBottom: 2 },
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  gridCell: { flexGrow: 1, flexBasis: 150, minWidth: "45%" },
+  metItem: { flexDirection: "row", gap: 6 },
   unmetItem: {
     flexDirection: "row",
     alignItems: "center",

@@ -9,10 +9,10 @@ import { getEventDate } from "../../../domain/events";
 import { findRetestDeadline } from "../../../domain/retestDeadline";
 
 function describeReason({ reason, attempt, firstAttempt }, today) {
-  if (reason === "knowledgeTest") return "The knowledge test ends that day • § 61.39(a)(1)";
+  if (reason === "knowledgeTest") return "The knowledge test ends that day • §\u00a061.39(a)(1)";
   if (reason === "credit")
-    return `60 days from the ${formatShortDate(getEventDate(attempt), today)} checkride • § 61.43(f)`;
-  return `2 calendar months from its start on ${formatShortDate(getEventDate(firstAttempt), today)} • § 61.39(g)`;
+    return `60 days from the ${formatShortDate(getEventDate(attempt), today)} checkride • §\u00a061.43(f)`;
+  return `2 calendar months from its start on ${formatShortDate(getEventDate(firstAttempt), today)} • §\u00a061.39(g)`;
 }
 
 function describeFirstCredit({ firstAttempt, firstCreditEndDate }, today) {

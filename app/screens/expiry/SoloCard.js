@@ -55,7 +55,7 @@ export default function SoloCard({ student, summary }) {
           )}
         </View>
       </View>
-      <RequirementList student={student} requirements={requirements} periodEndDate={status.expiresAt} />
+      <RequirementList student={student} requirements={requirements} periodEndDate={status.expiresAt} isCompact />
       {futureRenewal && (
         <Banner
           tone="neutral"

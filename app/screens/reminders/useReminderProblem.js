@@ -11,7 +11,7 @@ export default function useReminderProblem() {
   if (permission === "denied") {
     return {
       icon: "notifications-off",
-      message: "Notifications are off, so you will get no reminders. Expiring items still show in Upcoming.",
+      message: "Notifications are off, so expiring items show only in the app.",
       action: { label: "Open Settings", onPress: () => runWithRetry(() => device.linking.openSettings()) },
     };
   }

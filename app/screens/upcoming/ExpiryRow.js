@@ -8,9 +8,9 @@ import Touchable from "../../../components/Touchable";
 import { SPACING } from "../../../constants/theme";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { formatShortDate } from "../../../domain/dates";
-import { describeItem, getItemTitle } from "../../../domain/status/itemLabels";
+import { getItemTitle } from "../../../domain/status/itemLabels";
 import { getRenewal } from "../../../domain/status/renewal";
-import { describeStatus, formatDaysLeft, STATUS_STYLES } from "../../../domain/status/statusLabels";
+import { formatDaysLeft, STATUS_STYLES } from "../../../domain/status/statusLabels";
 import { getDisplayName } from "../../../domain/studentName";
 import StudentAvatar from "../../common/StudentAvatar";
 import { SOURCE_SECTIONS } from "../expiry/sourceSections";
@@ -22,7 +22,8 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
   const { showMenu } = useFeedback();
   const renewal = getRenewal(sourceType, record, item);
   const title = student ? getDisplayName(student) : getItemTitle(item);
-  const subtitle = student ? getItemTitle(item) : describeStatus(item).title;
+  const endText = `${item.status === "expired" ? "Ended" : "Ends"} ${formatShortDate(item.expiresAt, today)}`;
+  const subtitle = student ? getItemTitle(item) : endText;
   const note = futureRenewal && `Renewal starts ${formatShortDate(futureRenewal.issuedAt, today)}`;
   const dayCountText = formatDaysLeft(item.daysLeft);
   const chip = <StatusChip {...STATUS_STYLES[item.status]} label={dayCountText} />;
@@ -34,7 +35,6 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
 
   return (
     <ListRow
-      aria-label={[student && title, describeItem(item, today), note].filter(Boolean).join(", ")}
       title={title}
       subtitle={subtitle}
       leading={student ? <StudentAvatar student={student} size={40} /> : <IconTile icon="id-card-outline" />}
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: "flex-end",
     justifyContent: "center",
     gap: SPACING.xs,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 10,
     paddingRight: SPACING.xs,
   },
 });

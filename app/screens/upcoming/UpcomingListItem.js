@@ -6,8 +6,8 @@ import GroupHeading from "../../../components/GroupHeading";
 import { SPACING } from "../../../constants/theme";
 import { UPCOMING_SECTIONS } from "./upcomingSections";
 
-function UpcomingListItem({ isFirst, isLast, ...rowProps }) {
-  const { title, Row } = UPCOMING_SECTIONS[rowProps.sectionName];
+function UpcomingListItem({ sectionName, isFirst, isLast, ...rowProps }) {
+  const { title, Row } = UPCOMING_SECTIONS[sectionName];
   return (
     <ContentColumn style={isLast && styles.lastItem}>
       {isFirst && <GroupHeading title={title} style={styles.heading} />}

@@ -1,5 +1,6 @@
+import AwaitingResultRow from "./AwaitingResultRow";
 import ExpiryRow from "./ExpiryRow";
-import PendingEventRow from "./PendingEventRow";
+import ScheduledEventRow from "./ScheduledEventRow";
 import StageCheckRow from "./StageCheckRow";
 
 const getItemId = ({ record }) => record.id;
@@ -11,8 +12,8 @@ export const UPCOMING_SECTIONS = {
   expired: { title: "Expired", Row: ExpiryRow, getId: getItemId },
   expiring: { title: "Expiring soon", Row: ExpiryRow, getId: getItemId },
   stageChecks: { title: "Needs a stage check", Row: StageCheckRow, getId: ({ student }) => student.id },
-  awaitingResult: { title: "How did it go?", Row: PendingEventRow, getId: getEventId },
-  scheduled: { title: "Scheduled", Row: PendingEventRow, getId: getEventId },
+  awaitingResult: { title: "How did it go?", Row: AwaitingResultRow, getId: getEventId },
+  scheduled: { title: "Scheduled", Row: ScheduledEventRow, getId: getEventId },
 };
 
 /** Flattens the result of buildUpcoming into the items of one virtualized list. */

@@ -1,4 +1,4 @@
-import { listSoloSummaries } from "../../../domain/status/soloSummary";
+import { getSoloChip, listSoloSummaries } from "../../../domain/status/soloSummary";
 import { buildDocument, buildEndorsement, buildStudent, buildStudentRecords } from "../../support/builders";
 
 const solo = buildEndorsement({ issuedAt: "2027-03-01" });
@@ -57,4 +57,16 @@ test("a student marked No medical required is not missing one", () => {
 
 test("a student certificate without a date is on file", () => {
   expect(getState("studentPilotCert", { documents: [buildDocument({ type: "studentPilotCert" })] })).toBe("onFile");
+});
+
+test.each([
+  ["2030-01-31", "success"],
+  ["2027-01-31", "neutral"],
+])("with a medical that expires on %s a current solo's chip is %s", (expiresAt, expectedTone) => {
+  const endorsements = ["preSoloKnowledge", "preSoloFlightTraining", "soloInitial"].map((code) =>
+    buildEndorsement({ code, issuedAt: "2027-05-01" }),
+  );
+  const documents = [buildDocument({ type: "medical", expiresAt }), buildDocument({ type: "studentPilotCert" })];
+  const [summary] = listSummaries({ endorsements, documents });
+  expect(getSoloChip(summary, "2027-05-18").tone).toBe(expectedTone);
 });

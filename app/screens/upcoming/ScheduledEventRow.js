@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { format } from "date-fns/format";
 import { StyleSheet, View } from "react-native";
-import LinkButton from "../../../components/LinkButton";
 import ListRow from "../../../components/ListRow";
 import StatusChip from "../../../components/StatusChip";
 import { SPACING } from "../../../constants/theme";
@@ -12,25 +11,17 @@ import { formatCount, joinDetails } from "../../../domain/text";
 import EventDateTile from "../events/EventDateTile";
 
 /** entry is one of a summary's pendingEvents. */
-export default function PendingEventRow({ entry, sectionName }) {
+export default function ScheduledEventRow({ entry }) {
   const { student, event, missingPrerequisites, isPastDeadline } = entry;
   const navigation = useNavigation();
-  const title = joinDetails(getEventTitle(event), getDisplayName(student));
-  const isAwaitingResult = sectionName === "awaitingResult";
-
-  const openEditor = () => navigation.navigate("EventEditor", { studentId: student.id, eventId: event.id });
-
   return (
     <ListRow
-      title={title}
+      title={joinDetails(getEventTitle(event), getDisplayName(student))}
       subtitle={joinDetails(format(event.at, "EEE h:mm a"), event.examiner)}
       leading={<EventDateTile at={event.at} />}
-      control={
-        isAwaitingResult && <LinkButton label="Add result" aria-label={`Add result: ${title}`} onPress={openEditor} />
-      }
       onPress={() => navigation.navigate("StudentDetail", { studentId: student.id, section: "events" })}
     >
-      {!isAwaitingResult && isEventFlagged(entry) && (
+      {isEventFlagged(entry) && (
         <View style={styles.flags}>
           {missingPrerequisites.length > 0 && (
             <StatusChip
