@@ -88,7 +88,7 @@ function getRetestRequirement({ studentRecords, checkride, rating, endorsements,
   const candidates = endorsements.filter(
     (endorsement) =>
       endorsement.supersessionGroup === RETEST_CODE &&
-      !/knowledge|written/i.test(endorsement.values.testName ?? "") &&
+      endorsement.values.testKind !== "knowledge" &&
       isIssuedAfter(endorsement, previousAttempt),
   );
   const fix = createEndorsementFix(RETEST_CODE, rating, { testKind: "practical" });

@@ -162,7 +162,7 @@ describe("the retest endorsement", () => {
   });
 
   test("does not count when it is for the knowledge test", () => {
-    const values = { testName: "Private Pilot Airplane knowledge" };
+    const values = { testKind: "knowledge" };
     const retest = buildTestEndorsement("retest", { issuedAt: "2027-01-12", values });
     expect(listMissingKinds({ retest, attempts: [buildAttempt("2027-01-10", "fail")] })).toEqual(["retest"]);
   });
