@@ -1,4 +1,4 @@
-import { useCallback, useRef } from "react";
+import { useCallback, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import ContentColumn from "../../../components/ContentColumn";
@@ -6,8 +6,8 @@ import { SPACING } from "../../../constants/theme";
 import { useServices } from "../../../context/ServicesContext";
 import TemplateItemRow from "./TemplateItemRow";
 
-/** Leaves short and sideways movements to the scroll view and the back swipe. */
-const DRAG_ACTIVATION_DISTANCE = 12;
+/** While idle, the scroll view and the back swipe claim a movement first. A lifted row follows the finger at once. */
+const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 /** In screen heights. Every mounted row re-renders when a drag starts, so the default of 21 is too many. */
 const WINDOW_SIZE = 5;
 
@@ -16,10 +16,12 @@ const getItemKey = (item) => item.id;
 /** The editor's reorderable list. actions comes from useDraftItems. */
 export default function TemplateItemList({ items, actions, header, footer, onEdit }) {
   const { haptics } = useServices().device;
+  const [isDragging, setIsDragging] = useState(false);
   const isStationaryDragRef = useRef(false);
 
   function handleDragBegin() {
     isStationaryDragRef.current = true;
+    setIsDragging(true);
     haptics.playLightImpact();
   }
 
@@ -29,6 +31,7 @@ export default function TemplateItemList({ items, actions, header, footer, onEdi
 
   /** A slow tap on a handle starts a drag, so a drag that goes nowhere opens the menu as the tap would have. */
   function handleDragEnd({ data, from, to }) {
+    setIsDragging(false);
     if (from !== to) actions.setItems(data);
     else if (isStationaryDragRef.current) actions.openItemMenu(data[from]);
     isStationaryDragRef.current = false;
@@ -58,7 +61,7 @@ export default function TemplateItemList({ items, actions, header, footer, onEdi
       renderItem={renderItem}
       ListHeaderComponent={<ContentColumn style={styles.header}>{header}</ContentColumn>}
       ListFooterComponent={<ContentColumn style={styles.footer}>{footer}</ContentColumn>}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      activationDistance={isDragging ? ACTIVATION_DISTANCES.dragging : ACTIVATION_DISTANCES.idle}
       windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
