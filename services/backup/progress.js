@@ -1,4 +1,5 @@
 import { AppError } from "../../domain/errors";
+import { yieldToEventLoop } from "../yieldToEventLoop";
 
 /**
  * Returns completeStep(), which a long operation awaits after each of its totalCount steps. It calls
@@ -12,8 +13,7 @@ export function startPhase(phase, totalCount, { signal, onProgress }) {
   return async function completeStep() {
     completedCount += 1;
     onProgress?.({ phase, completedCount, totalCount });
-    // A timer, because React Native runs promises and setImmediate callbacks before it handles touches.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     assertNotCancelled(signal);
   };
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { RESTORE_ERROR_MESSAGES } from "../../app/screens/backup/errorMessages";
 import * as partsModule from "../../domain/backup/parts";
 import { createArchiveBytes, createDevice } from "../support/backupDevices";
@@ -98,9 +98,16 @@ test("the confirmation counts what was added since the backup and mentions synce
 test("Back up first shares a backup and asks again without restoring", async () => {
   const { adapters, services } = await openRestoreConfirmation();
   await pressButton("Back up first");
-  await waitFor(() => expect(adapters.share.sharedFiles).toHaveLength(2));
-  expect(await screen.findByRole("button", { name: "Replace my records" })).toBeOnTheScreen();
+  await screen.findByText("Backup saved. Replace your records?");
+  expect(adapters.share.sharedFiles).toHaveLength(2);
   expect(services.store.listStudentRecords()).toHaveLength(2);
+});
+
+test("the confirmation warns when Back up first was not saved", async () => {
+  const { adapters } = await openRestoreConfirmation();
+  adapters.share.setNextResult("cancelled");
+  await pressButton("Back up first");
+  expect(await screen.findByText("Backup not saved. Replace anyway?")).toBeOnTheScreen();
 });
 
 test("Add missing photos only clears the list of photos on another device", async () => {

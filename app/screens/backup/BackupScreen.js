@@ -35,7 +35,7 @@ export default function BackupScreen() {
           <ListRow
             leading={<IconTile icon="folder-open-outline" />}
             title="Choose a backup file"
-            subtitle="Bring back everything, or only missing photos"
+            subtitle="Everything, or only missing photos"
             onPress={restoreFlow.chooseFile}
           />
         </CardList>

@@ -18,10 +18,11 @@ function describeGaps({ partNumber, partCount, omittedImageCount }) {
 export default function RestoreSheet({ manifest, summary, onRestore, onAddPhotos, onClose }) {
   const { recordCounts, missingImageCount } = summary;
   const gapsText = describeGaps(manifest);
-  const photosHint =
-    missingImageCount > 0
-      ? `Adds ${formatCount(missingImageCount, "photo")} that this device lacks. No record changes.`
-      : "Your current records need no photos from this backup.";
+  // The records here then came from sync and may be newer, so the choice that keeps them is the prominent one.
+  const hasMissingImages = missingImageCount > 0;
+  const photosHint = hasMissingImages
+    ? `Adds ${formatCount(missingImageCount, "photo")} and changes no records.`
+    : "Your records need none of its photos.";
 
   return (
     <BottomSheet title="Restore a backup" onClose={onClose}>
@@ -33,13 +34,18 @@ export default function RestoreSheet({ manifest, summary, onRestore, onAddPhotos
         <Button
           label="Add missing photos only"
           icon="images-outline"
-          variant="tinted"
-          disabled={missingImageCount === 0}
+          variant={hasMissingImages ? "primary" : "tinted"}
+          disabled={!hasMissingImages}
           onPress={onAddPhotos}
         />
       </FieldFrame>
-      <FieldFrame hint="Replaces your records with the backup’s. You confirm first.">
-        <Button label="Restore everything" icon="refresh" onPress={onRestore} />
+      <FieldFrame hint="Replaces your records with the backup’s.">
+        <Button
+          label="Restore everything"
+          icon="refresh"
+          variant={hasMissingImages ? "tinted" : "primary"}
+          onPress={onRestore}
+        />
       </FieldFrame>
     </BottomSheet>
   );

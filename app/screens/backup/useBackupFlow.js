@@ -18,7 +18,7 @@ function describeOmittedImages({ tables, omittedImageIds }) {
   };
 }
 
-/** Returns startBackup(), which shares each part of a new backup in turn and reports the outcome. */
+/** Returns startBackup(), which shares each part of a new backup in turn, and resolves with whether all were shared. */
 export default function useBackupFlow(runOperation) {
   const { backup } = useServices();
   const { confirmAction, showDialog, showSnackbar } = useFeedback();
@@ -32,22 +32,27 @@ export default function useBackupFlow(runOperation) {
     });
   }
 
+  async function reportSuccess(plan) {
+    if (plan.omittedImageIds.length === 0) showSnackbar({ message: "Backup saved" });
+    else await showDialog({ ...describeOmittedImages(plan), actions: [{ label: "OK" }] });
+  }
+
   async function sharePart(operation) {
     const outcome = await runOperation(operation, BACKUP_ERROR_MESSAGES);
-    if (!outcome) return;
+    if (!outcome) return false;
     const { status, plan, partNumber } = outcome.result;
-    const nextPartNumber = status === "shared" ? partNumber + 1 : partNumber;
+    const sharedPartCount = status === "shared" ? partNumber : partNumber - 1;
 
-    if (nextPartNumber === 1) {
-      showSnackbar({ message: "Backup not saved" });
-    } else if (nextPartNumber <= plan.parts.length) {
-      const isConfirmed = await confirmPart(nextPartNumber, plan.parts.length);
-      if (isConfirmed) await sharePart((options) => backup.shareBackupPart(plan, nextPartNumber, options));
-    } else if (plan.omittedImageIds.length > 0) {
-      await showDialog({ ...describeOmittedImages(plan), actions: [{ label: "OK" }] });
-    } else {
-      showSnackbar({ message: "Backup saved" });
+    if (sharedPartCount === plan.parts.length) {
+      await reportSuccess(plan);
+      return true;
     }
+    const nextPartNumber = sharedPartCount + 1;
+    if (sharedPartCount > 0 && (await confirmPart(nextPartNumber, plan.parts.length))) {
+      return sharePart((options) => backup.shareBackupPart(plan, nextPartNumber, options));
+    }
+    showSnackbar({ message: sharedPartCount > 0 ? "Backup not finished" : "Backup not saved" });
+    return false;
   }
 
   return () => sharePart(backup.createBackup);

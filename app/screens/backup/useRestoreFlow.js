@@ -34,16 +34,16 @@ export default function useRestoreFlow(runOperation, startBackup) {
   }
 
   /** Resolves with the counts of added records that the user agreed to remove, or with null. */
-  async function confirmRestore() {
+  async function confirmRestore(title = "Replace your records?") {
     const addedCounts = backup.countAddedRecords(archive);
     const choice = await showDialog({
-      title: "Replace your records?",
+      title,
       message: describeRestoreEffect(archive.manifest.createdAt, addedCounts),
       actions: CONFIRMATION_ACTIONS,
     });
     if (choice !== "backUp") return choice === "replace" ? addedCounts : null;
-    await startBackup();
-    return confirmRestore();
+    const isSaved = await startBackup();
+    return confirmRestore(isSaved ? "Backup saved. Replace your records?" : "Backup not saved. Replace anyway?");
   }
 
   async function restoreEverything() {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import ChipGroup from "../../../components/ChipGroup";
 import IconTile from "../../../components/IconTile";
 import { SPACING } from "../../../constants/theme";
@@ -8,15 +8,18 @@ import useRunWithRetry from "../../../context/useRunWithRetry";
 import { toOptions } from "../../../domain/forms";
 
 const THEME_OPTIONS = toOptions({ system: "System", light: "Light", dark: "Dark" });
+/** On a narrower screen, the three chips fit on one line only without the icon. */
+const MIN_WIDTH_WITH_ICON = 360;
 
 export default function ThemeRow() {
   const { preferences } = useServices();
   const runWithRetry = useRunWithRetry();
   const theme = usePreference("theme", "system");
+  const { width } = useWindowDimensions();
 
   return (
     <View style={styles.row}>
-      <IconTile icon="contrast-outline" />
+      {width >= MIN_WIDTH_WITH_ICON && <IconTile icon="contrast-outline" />}
       <ChipGroup
         label="Theme"
         isLabelHidden

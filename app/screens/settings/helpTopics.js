@@ -44,7 +44,7 @@ export const HELP_TOPICS = [
       {
         question: "How do I add a second device?",
         answer:
-          "Open “Use on another device” in Settings to see your sync key, and enter it on the other device. Keep a copy somewhere safe. Anyone with the key can read your records, and nobody can recover it for you.",
+          "Open “Use on another device” in Settings to see your sync key, then choose “Enter a sync key” on the other device. Keep a copy somewhere safe. Anyone with the key can read your records, and nobody can recover it for you.",
       },
       {
         question: "Why is a photo “on another device”?",

@@ -1,4 +1,5 @@
 import { chooseBackupFile, downloadBackup, openBackupScreen } from "../../../test/browser/support/backupSteps";
+import { pressButton } from "../steps";
 
 const ARCHIVE_PATH = "test/fixtures/formatVersion1/backup.zip";
 
@@ -15,8 +16,8 @@ function stallImageReads(page) {
   });
 }
 
-const pressButton = (name) => (page) => page.getByRole("button", { name }).click();
-const chooseFile = (filePath) => (page) => chooseBackupFile(page, filePath);
+const createPressStep = (name) => (page) => pressButton(page, name);
+const createFileStep = (filePath) => (page) => chooseBackupFile(page, filePath);
 
 function runSteps(...steps) {
   return async (page) => {
@@ -27,8 +28,8 @@ function runSteps(...steps) {
 export default [
   { name: "first-use", options: { sampleData: false }, run: openBackupScreen },
   { name: "needed", run: openBackupScreen },
-  { name: "working", run: runSteps(openBackupScreen, stallImageReads, pressButton("Back up now")) },
-  { name: "saved", run: runSteps(openBackupScreen, downloadBackup) },
+  { name: "working", run: runSteps(openBackupScreen, stallImageReads, createPressStep("Back up now")) },
+  { name: "saved", options: { sampleData: false }, run: runSteps(openBackupScreen, downloadBackup) },
   { name: "absent-photos", run: runSteps(removeAllImages, openBackupScreen) },
   { name: "saved-without-photos", run: runSteps(removeAllImages, openBackupScreen, downloadBackup) },
   {
@@ -36,6 +37,7 @@ export default [
     async run(page) {
       await openBackupScreen(page);
       const archivePath = await downloadBackup(page);
+      await pressButton(page, /^OK$/);
       await removeAllImages(page);
       await chooseBackupFile(page, archivePath);
       await page.getByRole("button", { name: "Restore everything" }).waitFor();
@@ -43,7 +45,7 @@ export default [
   },
   {
     name: "confirmation",
-    run: runSteps(openBackupScreen, chooseFile(ARCHIVE_PATH), pressButton("Restore everything")),
+    run: runSteps(openBackupScreen, createFileStep(ARCHIVE_PATH), createPressStep("Restore everything")),
   },
-  { name: "bad-file", run: runSteps(openBackupScreen, chooseFile("package.json")) },
+  { name: "bad-file", run: runSteps(openBackupScreen, createFileStep("package.json")) },
 ];

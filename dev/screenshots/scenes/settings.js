@@ -1,7 +1,7 @@
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
+import { openTab, pressButton } from "../steps";
 
 async function openSettingsRow(page, name) {
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await pressButton(page, name);
 }
 
@@ -9,12 +9,12 @@ export default [
   {
     name: "first-use",
     options: { sampleData: false },
-    run: (page) => page.getByRole("tab", { name: "Settings" }).click(),
+    run: (page) => openTab(page, "Settings"),
   },
   {
     name: "preferences",
     async run(page) {
-      await page.getByRole("tab", { name: "Settings" }).click();
+      await openTab(page, "Settings");
       await page.getByRole("button", { name: "Help & Support" }).scrollIntoViewIfNeeded();
     },
   },

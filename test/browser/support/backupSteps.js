@@ -5,13 +5,13 @@ export async function openBackupScreen(page) {
 
 /** Presses "Back up now" and resolves with the path of the downloaded archive. */
 export async function downloadBackup(page) {
-  const download = page.waitForEvent("download");
-  await page.getByRole("button", { name: "Back up now" }).click();
-  return (await download).path();
+  const button = page.getByRole("button", { name: "Back up now" });
+  const [download] = await Promise.all([page.waitForEvent("download"), button.click()]);
+  return download.path();
 }
 
 export async function chooseBackupFile(page, filePath) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose a backup file" }).click();
-  await (await fileChooser).setFiles(filePath);
+  const button = page.getByRole("button", { name: "Choose a backup file" });
+  const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), button.click()]);
+  await fileChooser.setFiles(filePath);
 }

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { unzipSync } from "fflate";
 import JSZip from "jszip";
+import { startServices } from "../../../services/createServices";
 import {
   addImages,
   createArchiveBytes,
@@ -146,10 +147,11 @@ describe("failure", () => {
 });
 
 describe("cache", () => {
-  async function launchBackupService() {
+  async function launchServices() {
     const { services } = await createTestServices({ adapters });
-    services.backup.start();
+    const stopServices = startServices(services);
     await new Promise(setImmediate);
+    stopServices();
   }
 
   test("keeps only the latest archive", async () => {
@@ -161,21 +163,21 @@ describe("cache", () => {
 
   test("keeps a recent archive at launch, because the receiving app may still be reading it", async () => {
     await backup.createBackup();
-    await launchBackupService();
+    await launchServices();
     expect(adapters.files.listUris()).toHaveLength(1);
   });
 
   test("removes an archive at the first launch after a day", async () => {
     await backup.createBackup();
     adapters.clock.advanceTime(DAY_MS + 1);
-    await launchBackupService();
+    await launchServices();
     expect(adapters.files.listUris()).toEqual([]);
   });
 
   test("removes at launch a picked file that was open when the app was killed", async () => {
     adapters.documentPicker.setNextFile(await createArchiveBytes(await createDevice()));
     await backup.pickArchive();
-    await launchBackupService();
+    await launchServices();
     expect(adapters.files.listUris()).toEqual([]);
   });
 });
