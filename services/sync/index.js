@@ -127,6 +127,6 @@ export function createSyncService({ adapters, store, log }) {
     ...(adapters.cloud ? createCloudMethods({ adapters, store, log, getStatus, updateStatus }) : LOCAL_ONLY_METHODS),
     subscribe,
     getStatus,
-    dismissProblem: () => updateStatus({ dismissedProblem: getStatus().problem }),
+    dismissProblem: (problem) => updateStatus({ dismissedProblem: problem }),
   };
 }

@@ -7,7 +7,7 @@ import { enterText, pressButton, pressTab } from "../support/interactions";
 import { flushUpdates, renderApp, restartApp } from "../support/renderApp";
 import { createDevice, createDevicePair, failNextCall, syncDevices } from "../support/sync/devices";
 
-const UNAVAILABLE_BANNER = "Cloud unavailable. Saving on this device.";
+const UNAVAILABLE_BANNER = "Cloud unavailable. Saving locally.";
 const UNKNOWN_KEY = "000G-40R4-0M30-E209-185G-R38E-1YZ4-BJS6";
 const seed = { students: [buildStudent()] };
 

@@ -58,7 +58,8 @@ export default function JoinDeviceForm({ onJoined }) {
       </AppText>
       <TextField
         label="Sync key"
-        hint="32 letters and numbers. Capitals and dashes don’t matter."
+        placeholder="8 groups of 4 characters"
+        hint="Capitals, spaces and dashes don’t matter."
         {...bindTextField(form, "syncKey")}
         multiline
         autoCapitalize="characters"

@@ -11,7 +11,7 @@ const SUGGESTION_DISMISSED_PREFERENCE = "isSyncKeySuggestionDismissed";
 const UNAVAILABLE_BANNER = {
   tone: "neutral",
   icon: "cloud-offline-outline",
-  message: "Cloud unavailable. Saving on this device.",
+  message: "Cloud unavailable. Saving locally.",
 };
 const PROBLEM_BANNERS = {
   notConfigured: UNAVAILABLE_BANNER,
@@ -22,8 +22,9 @@ const PROBLEM_BANNERS = {
   outdated: { icon: "arrow-up-circle", message: "Update Shirttail to see the latest from your other device." },
 };
 
-function selectVisibleProblem({ problem, dismissedProblem }) {
-  return problem === dismissedProblem ? null : problem;
+function selectVisibleProblem({ problem, newerCount, dismissedProblem }) {
+  const currentProblem = problem ?? (newerCount > 0 ? "outdated" : null);
+  return currentProblem === dismissedProblem ? null : currentProblem;
 }
 
 /** Shows a sync problem, or else the suggestion to save the sync key, or nothing. */
@@ -36,7 +37,9 @@ export default function SyncBanner({ style }) {
   const shouldSaveKey = useShouldSaveKey();
   const isSuggestionDismissed = usePreference(SUGGESTION_DISMISSED_PREFERENCE, false);
 
-  if (problem) return <Banner {...PROBLEM_BANNERS[problem]} onDismiss={sync.dismissProblem} style={style} />;
+  if (problem) {
+    return <Banner {...PROBLEM_BANNERS[problem]} onDismiss={() => sync.dismissProblem(problem)} style={style} />;
+  }
   if (!canShowKey || !shouldSaveKey || isSuggestionDismissed) return null;
   return (
     <Banner

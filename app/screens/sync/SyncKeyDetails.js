@@ -20,7 +20,11 @@ export default function SyncKeyDetails({ syncKey }) {
   }
 
   return (
-    <PageScrollView footer={<Button label="Copy key" icon="copy-outline" onPress={() => runWithRetry(copyKey)} />}>
+    // The content has no control, so the scroll view takes keyboard focus itself.
+    <PageScrollView
+      tabIndex={0}
+      footer={<Button label="Copy key" icon="copy-outline" onPress={() => runWithRetry(copyKey)} />}
+    >
       <SyncKeyCard syncKey={syncKey} />
 
       <GroupHeading title="Keep it safe" />

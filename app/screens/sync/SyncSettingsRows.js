@@ -15,7 +15,7 @@ export default function SyncSettingsRows() {
       <Divider isInset />
       <ListRow
         title="Use on another device"
-        subtitle={shouldSaveKey ? "Save your sync key in case you lose this device" : "Show your sync key"}
+        subtitle={shouldSaveKey ? "Your sync key isn’t saved yet" : "Show your sync key"}
         leading={<IconTile icon="key-outline" tone={shouldSaveKey ? "warning" : "primary"} />}
         onPress={() => navigation.navigate("SyncKey")}
       />
