@@ -50,7 +50,7 @@ export async function createServices(adapters) {
 }
 
 /** Starts the background work of services, and returns a function that stops it. */
-export function startServices({ calendar, media, sync, purge, reminders }) {
-  const stopFunctions = [calendar, media, sync, purge, reminders].map((service) => service.start());
+export function startServices({ calendar, media, sync, purge, reminders, backup }) {
+  const stopFunctions = [calendar, media, sync, purge, reminders, backup].map((service) => service.start());
   return () => stopFunctions.forEach((stopService) => stopService());
 }
