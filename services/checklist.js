@@ -25,7 +25,7 @@ export function getAssignment(store, studentId) {
 }
 
 /** Assigns templateId, or no template for null, and moves progress and stage checks to the matching items. */
-export function assignTemplate(transaction, store, studentId, templateId) {
+function assignTemplate(transaction, store, studentId, templateId) {
   const { studentRecords, template: previousTemplate } = getAssignment(store, studentId);
   const nextTemplate = store.getTemplate(templateId);
   if (templateId !== null && !nextTemplate) {

@@ -1,3 +1,4 @@
+import { listEarlierTraining } from "../../domain/checklist/earlierTraining";
 import { buildItemProgress, buildStudent, buildTemplate, STUDENT_ID } from "../support/builders";
 import { createTestServices } from "../support/createTestServices";
 
@@ -107,4 +108,21 @@ test("updateItemProgress saves a note without completing the item", async () => 
   await checklist.updateItemProgress(STUDENT_ID, firstItem.id, { note: "More right rudder" });
 
   expect(getProgress(firstItem)).toMatchObject({ complete: false, note: "More right rudder" });
+});
+
+test("an item marked on an offline device during a reassignment is kept as earlier training", async () => {
+  const seed = { templates: [template], students: [buildStudent({ templateId: template.id })] };
+  const { services: online } = await createTestServices({ seed });
+  const { services: offline } = await createTestServices();
+  await offline.store.mergeRemoteRecords(online.store.listDirtyRecords());
+  await offline.checklist.setItemComplete(STUDENT_ID, firstItem.id, true);
+  await online.checklist.assignTemplate(STUDENT_ID, "instrument");
+
+  await online.store.mergeRemoteRecords(offline.store.listDirtyRecords());
+
+  const earlierTraining = listEarlierTraining(
+    online.store.getStudentRecords(STUDENT_ID),
+    online.store.getTemplate("instrument"),
+  );
+  expect(earlierTraining).toMatchObject([{ titleSnapshot: "Item 1", completedAt: TODAY }]);
 });

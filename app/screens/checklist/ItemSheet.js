@@ -79,8 +79,7 @@ export default function ItemSheet({ studentRecords, template, item, onClose }) {
       {actions.map(({ title, subtitle, icon, onPress }) => (
         <ListRow
           key={title}
-          aria-label={title}
-          accessibilityHint={subtitle}
+          aria-label={`${title}, ${subtitle}`}
           title={title}
           subtitle={subtitle}
           leading={<IconTile icon={icon} />}

@@ -22,7 +22,7 @@ export default function ItemSummary({ title, detail, note, noteLineCount, isComp
             {detail !== "" && isNext && " • "}
             {isNext && (
               <AppText variant="detail" weight="medium" color="primary">
-                Next up
+                Next&nbsp;up
               </AppText>
             )}
           </AppText>

@@ -1,9 +1,10 @@
 import { format } from "date-fns/format";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText";
 import Card from "../../../components/Card";
-import ListRow from "../../../components/ListRow";
+import Icon from "../../../components/Icon";
 import StatusChip from "../../../components/StatusChip";
+import Touchable from "../../../components/Touchable";
 import { EVENT_RESULT_LABELS } from "../../../constants/labels";
 import { RATINGS_BY_ID } from "../../../constants/ratings";
 import { SPACING } from "../../../constants/theme";
@@ -35,27 +36,29 @@ export default function EventCard({ studentRecords, event, onPress }) {
   const { calendar } = useServices();
   const today = useToday();
   const date = getDisplayDate(event);
-  const title = getEventTitle(event);
-  const ratingLabel = RATINGS_BY_ID[event.rating]?.label;
   const chip = getResultChip(event, calendar.getNow());
   // The tile has no year, so the text gives it when it is not the current one.
   const dayText = date.slice(0, 4) === today.slice(0, 4) ? format(toLocalInstant(date), "EEE") : `${formatDate(date)},`;
-  const timeText = formatTime(event.at);
-  const spokenParts = [title, ratingLabel, formatDate(date), timeText, event.examiner, chip?.label];
   return (
     <Card isPadded={false}>
-      <ListRow
-        aria-label={spokenParts.filter(Boolean).join(", ")}
-        title={title}
-        subtitle={ratingLabel}
-        leading={<EventDateTile at={toLocalInstant(date)} />}
-        trailing={chip ? <StatusChip {...chip} /> : undefined}
-        onPress={onPress}
-      >
-        <AppText variant="detail" color="textSecondary">
-          {joinDetails(`${dayText} ${timeText}`, event.examiner)}
-        </AppText>
-      </ListRow>
+      <Touchable onPress={onPress} style={styles.summary}>
+        <EventDateTile at={toLocalInstant(date)} />
+        <View style={styles.text}>
+          <View style={styles.titleLine}>
+            <AppText weight="medium">{getEventTitle(event)}</AppText>
+            {chip && <StatusChip {...chip} />}
+          </View>
+          {event.rating !== null && (
+            <AppText variant="detail" color="textSecondary">
+              {RATINGS_BY_ID[event.rating]?.label}
+            </AppText>
+          )}
+          <AppText variant="detail" color="textSecondary">
+            {joinDetails(`${dayText} ${formatTime(event.at)}`, event.examiner)}
+          </AppText>
+        </View>
+        {!chip && <Icon name="chevron-forward" />}
+      </Touchable>
       {event.notes !== "" && (
         <AppText variant="detail" numberOfLines={4} style={styles.block}>
           {event.notes}
@@ -69,5 +72,20 @@ export default function EventCard({ studentRecords, event, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  summary: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+  },
   block: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
 });

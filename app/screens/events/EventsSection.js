@@ -38,7 +38,7 @@ export default function EventsSection({ studentRecords }) {
         <MessageView
           icon="calendar-outline"
           title="No events yet"
-          message="Schedule a stage check, knowledge test or checkride, or log one that already took place."
+          message="Schedule a stage check, knowledge test or checkride, or log a past one."
         />
       )}
       {groups.map((group) => (

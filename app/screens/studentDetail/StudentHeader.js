@@ -13,9 +13,12 @@ import StudentAvatar from "../../common/StudentAvatar";
 import HeaderButtons from "./HeaderButtons";
 import TrainingStatus from "./TrainingStatus";
 
+const LONG_NAME_LENGTH = 22;
+
 export default function StudentHeader({ studentRecords, template, onShowDetails }) {
   const { colors } = useTheme();
   const { student } = studentRecords;
+  const name = getDisplayName(student);
   const { percentage } = calculateCompletion(studentRecords, template);
   return (
     <>
@@ -27,8 +30,14 @@ export default function StudentHeader({ studentRecords, template, onShowDetails 
         <View style={styles.summary}>
           <StudentAvatar student={student} size={64} />
           <View style={styles.text}>
-            <AppText role="heading" aria-level={1} variant="title" color="onHeader" numberOfLines={3}>
-              {getDisplayName(student)}
+            <AppText
+              role="heading"
+              aria-level={1}
+              variant={name.length > LONG_NAME_LENGTH ? "heading" : "title"}
+              color="onHeader"
+              numberOfLines={3}
+            >
+              {name}
             </AppText>
             <AppText variant="detail" color="onHeader">
               {joinDetails(STUDENT_STATUS_LABELS[student.status], TRAINING_PATH_LABELS[student.trainingPath])}
