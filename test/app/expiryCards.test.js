@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { buildDocument, buildEndorsement, buildInstructor, buildStudent } from "../support/builders";
-import { pressButton, pressTab } from "../support/interactions";
+import { pressButton, pressRadio, pressTab } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
 import { buildCheckride, buildKnowledgeTest } from "../support/testEventBuilders";
 
@@ -54,7 +54,7 @@ describe("the solo card", () => {
 describe("a checkride", () => {
   const failure = buildCheckride("2027-03-23", { result: "fail" });
 
-  test.each(["Checkride preparation", "Recommendation", "Review of missed questions", "Retest endorsement"])(
+  test.each(["Checkride preparation", "Recommendation", "Review of missed questions"])(
     "has %s on file after its fix",
     async (label) => {
       await openSection("Events", { events: [failure, buildCheckride("2027-04-05")] });
@@ -63,6 +63,14 @@ describe("a checkride", () => {
       expect(screen.getByLabelText(`${label}, on file`)).toBeOnTheScreen();
     },
   );
+
+  test("has the retest endorsement on file after its fix", async () => {
+    await openSection("Events", { events: [failure, buildCheckride("2027-04-05")] });
+    await pressButton("Retest endorsement: Not on file. Issue");
+    await pressRadio("ground and flight");
+    await issueAndGoBack();
+    expect(screen.getByLabelText("Retest endorsement, on file")).toBeOnTheScreen();
+  });
 
   test("shows the deadline after a failure, with its reason", async () => {
     await openSection("Events", { events: [buildKnowledgeTest("2025-04-15"), failure] });

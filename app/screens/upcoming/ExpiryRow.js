@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText";
-import IconTile from "../../../components/IconTile";
 import ListRow from "../../../components/ListRow";
 import StatusChip from "../../../components/StatusChip";
 import Touchable from "../../../components/Touchable";
@@ -12,8 +11,8 @@ import { getItemTitle } from "../../../domain/status/itemLabels";
 import { getRenewal } from "../../../domain/status/renewal";
 import { formatDaysLeft, STATUS_STYLES } from "../../../domain/status/statusLabels";
 import { getDisplayName } from "../../../domain/studentName";
-import StudentAvatar from "../../common/StudentAvatar";
 import { SOURCE_SECTIONS } from "../expiry/sourceSections";
+import RowAvatar from "./RowAvatar";
 
 /** entry is an expired or expiring item. A long press offers the menu that the item's row has on Student Detail. */
 export default function ExpiryRow({ entry: item, today, listOptions, openFix }) {
@@ -37,7 +36,7 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={student ? <StudentAvatar student={student} size={40} /> : <IconTile icon="id-card-outline" />}
+      leading={<RowAvatar student={student} />}
       trailing={renewal ? null : chip}
       control={
         renewal && (

@@ -30,7 +30,7 @@ export default function ScheduledEventRow({ entry }) {
               label={`${formatCount(missingPrerequisites.length, "prerequisite")} missing`}
             />
           )}
-          {isPastDeadline && <StatusChip tone="error" icon="alert-circle" label="After the retest deadline" />}
+          {isPastDeadline && <StatusChip tone="error" icon="alert-circle" label="After the deadline" />}
         </View>
       )}
     </ListRow>

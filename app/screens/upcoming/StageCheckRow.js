@@ -4,7 +4,7 @@ import ListRow from "../../../components/ListRow";
 import { formatShortDate, toLocalDate } from "../../../domain/dates";
 import { getDisplayName } from "../../../domain/studentName";
 import { joinDetails } from "../../../domain/text";
-import StudentAvatar from "../../common/StudentAvatar";
+import RowAvatar from "./RowAvatar";
 
 function describeProgress({ latestEvent, sinceDate }, today) {
   if (!latestEvent) return sinceDate && `since ${formatShortDate(sinceDate, today)}`;
@@ -30,7 +30,7 @@ export default function StageCheckRow({ entry: { student, neededStageCheck }, to
       title={name}
       subtitle={joinDetails(`Stage ${stage}`, describeProgress(neededStageCheck, today))}
       subtitleColor={latestEvent?.result === "fail" ? "error" : "textSecondary"}
-      leading={<StudentAvatar student={student} size={40} />}
+      leading={<RowAvatar student={student} />}
       control={
         latestEvent?.result !== "pending" && (
           <LinkButton label="Schedule" aria-label={`Schedule stage ${stage} check for ${name}`} onPress={openEditor} />
