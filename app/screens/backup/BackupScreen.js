@@ -22,7 +22,7 @@ export default function BackupScreen() {
   const { review, ...restoreFlow } = useRestoreFlow(runOperation, startBackup);
 
   return (
-    <Screen title="Backup and Restore">
+    <Screen title="Backups">
       <PageScrollView footer={<Button label="Back up now" icon="share-outline" onPress={startBackup} />}>
         <BackupStatusCard status={status} />
         <AppText variant="detail" color="textSecondary">

@@ -27,7 +27,7 @@ export default function BackupStatusCard({ status }) {
       <ListRow
         leading={<IconTile icon={tone === "success" ? "checkmark-circle-outline" : "archive-outline"} tone={tone} />}
         title={lastBackupAt ? "Last backup" : "No backup yet"}
-        subtitle={lastBackupAt ? formatBackupTime(lastBackupAt) : "Make one to keep a second copy"}
+        subtitle={lastBackupAt ? formatBackupTime(lastBackupAt) : "Keep a second copy"}
       />
       <View style={styles.details}>
         <FieldFrame label="On this device now">

@@ -23,7 +23,7 @@ export default [
     name: "profile-errors",
     options: { sampleData: false },
     async run(page) {
-      await openSettingsRow(page, "Instructor profile");
+      await openSettingsRow(page, /Instructor profile/);
       await pressButton(page, "Save");
     },
   },
