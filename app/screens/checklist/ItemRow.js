@@ -12,6 +12,8 @@ export default function ItemRow({ item, progress, gateStatus, isNext, onSetCompl
   const today = useToday();
   const { complete: isComplete = false, note } = progress ?? {};
   const detail = gateStatus ? describeGate(gateStatus, progress, today) : describeItem(item.reference, progress, today);
+  // A gate without a pass already says that it is due, and its button leaves no room for "Next up".
+  const isAwaitingPass = gateStatus?.passEvent === null;
   const gateLabel = gateStatus?.latestEvent?.result === "pending" ? "Open" : "Schedule";
   return (
     <View style={styles.row}>
@@ -31,10 +33,10 @@ export default function ItemRow({ item, progress, gateStatus, isNext, onSetCompl
           noteLineCount={2}
           isComplete={isComplete}
           isGate={item.stageGate}
-          isNext={isNext}
+          isNext={isNext && !isAwaitingPass}
         />
       </Touchable>
-      {gateStatus && !gateStatus.passEvent && (
+      {isAwaitingPass && (
         <LinkButton
           label={gateLabel}
           aria-label={`${gateLabel} ${item.title}`}

@@ -3,10 +3,12 @@ import AppText from "../../../components/AppText";
 import Touchable from "../../../components/Touchable";
 import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from "../../../constants/theme";
 import { useTheme } from "../../../context/ThemeContext";
+import useIsCompact from "./useIsCompact";
 
 /** sections maps each section's name to { label }. The bar scrolls sideways when the labels do not fit. */
 export default function SectionBar({ sections, section, onSelect }) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
       <ScrollView
@@ -27,7 +29,7 @@ export default function SectionBar({ sections, section, onSelect }) {
             >
               <View style={styles.label}>
                 <AppText
-                  variant="detail"
+                  variant={isCompact ? "caption" : "detail"}
                   weight="medium"
                   color={name === section ? "primary" : "textSecondary"}
                   maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import AppText from "../../../components/AppText";
 import ContentColumn from "../../../components/ContentColumn";
 import ProgressRing from "../../../components/ProgressRing";
@@ -12,11 +12,16 @@ import { joinDetails } from "../../../domain/text";
 import StudentAvatar from "../../common/StudentAvatar";
 import HeaderButtons from "./HeaderButtons";
 import TrainingStatus from "./TrainingStatus";
+import useIsCompact from "./useIsCompact";
 
 const LONG_NAME_LENGTH = 22;
+/** With large type, the ring wraps under the text instead of squeezing it below this width. */
+const MIN_TEXT_WIDTH = 110;
 
 export default function StudentHeader({ studentRecords, template, onShowDetails }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const { student } = studentRecords;
   const name = getDisplayName(student);
   const { percentage } = calculateCompletion(studentRecords, template);
@@ -28,12 +33,12 @@ export default function StudentHeader({ studentRecords, template, onShowDetails 
       />
       <ContentColumn style={styles.content}>
         <View style={styles.summary}>
-          <StudentAvatar student={student} size={64} />
-          <View style={styles.text}>
+          <StudentAvatar student={student} size={isCompact ? 48 : 64} />
+          <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <AppText
               role="heading"
               aria-level={1}
-              variant={name.length > LONG_NAME_LENGTH ? "heading" : "title"}
+              variant={isCompact || name.length > LONG_NAME_LENGTH ? "heading" : "title"}
               color="onHeader"
               numberOfLines={3}
             >
@@ -59,6 +64,6 @@ export default function StudentHeader({ studentRecords, template, onShowDetails 
 const styles = StyleSheet.create({
   gradient: { pointerEvents: "none" },
   content: { gap: SPACING.md, paddingBottom: SPACING.lg, pointerEvents: "box-none" },
-  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md, pointerEvents: "none" },
-  text: { flex: 1 },
+  summary: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.md, pointerEvents: "none" },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
