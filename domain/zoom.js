@@ -1,4 +1,5 @@
 // A transform is { scale, x, y }: a scale about the viewport's center, then a translation in points.
+// A viewport is { width, height, imageAspectRatio }. At scale 1 the image is fitted inside it.
 // The functions are worklets, so that gestures call them on the UI thread.
 
 export const MIN_SCALE = 1;
@@ -10,11 +11,13 @@ function clampNumber(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-/** Returns transform moved by offset, as far as the content still covers viewport. */
+/** Returns transform moved by offset, stopping where an edge of the image meets the edge of viewport. */
 export function panTransform({ scale, x, y }, offset, viewport) {
   "worklet";
-  const maxX = (viewport.width * (scale - 1)) / 2;
-  const maxY = (viewport.height * (scale - 1)) / 2;
+  const { width, height, imageAspectRatio } = viewport;
+  const imageWidth = Math.min(width, height * imageAspectRatio) * scale;
+  const maxX = Math.max(0, imageWidth - width) / 2;
+  const maxY = Math.max(0, imageWidth / imageAspectRatio - height) / 2;
   return { scale, x: clampNumber(x + offset.x, -maxX, maxX), y: clampNumber(y + offset.y, -maxY, maxY) };
 }
 

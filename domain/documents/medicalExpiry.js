@@ -26,6 +26,6 @@ export function describeMedicalExpiry(values) {
   const reason =
     values.expiryBasis === "basicMed"
       ? `the earlier of ${course} calendar months from the course and ${exam} from the exam.`
-      : `${MEDICAL_MONTH_COUNTS[values.expiryBasis]} calendar months. If the certificate shows an earlier date, enter that one.`;
+      : `${MEDICAL_MONTH_COUNTS[values.expiryBasis]} calendar months. If an earlier date is printed, enter that.`;
   return `Works out to ${formatDate(expiresAt)}: ${reason}`;
 }

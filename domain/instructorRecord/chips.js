@@ -1,10 +1,15 @@
 import { EVENT_RESULT_LABELS } from "../../constants/labels";
 
-const RESULT_TONES = { pending: "neutral", pass: "success", fail: "error", discontinued: "warning" };
+const RESULT_STYLES = {
+  pending: { tone: "neutral", icon: "calendar" },
+  pass: { tone: "success", icon: "checkmark-circle" },
+  fail: { tone: "error", icon: "close-circle" },
+  discontinued: { tone: "warning", icon: "pause-circle" },
+};
 
 export const VOID_CHIP = { tone: "error", label: "VOID" };
 export const NO_TEST_CHIP = { tone: "neutral", label: "No test on file" };
 
 export function getResultChip(result) {
-  return { tone: RESULT_TONES[result], label: EVENT_RESULT_LABELS[result] };
+  return { ...RESULT_STYLES[result], label: EVENT_RESULT_LABELS[result] };
 }

@@ -2,7 +2,6 @@ import { RATINGS_BY_ID } from "../../constants/ratings";
 import { compareEventsByTime, getDisplayDate } from "../events";
 import { memoizeByObject } from "../memoize";
 import { compareEndorsements, getEndorsementRating } from "../status/scope";
-import { getFullName } from "../studentName";
 import { compareStrings, joinDetails } from "../text";
 import { isRetest, pairAttempts } from "./attemptPairing";
 
@@ -29,26 +28,17 @@ function listGroups(elements, getKey) {
   return [...groupsByKey.values()];
 }
 
-function createEntry(student, endorsements) {
-  const [{ id, issuedAt, voidedAt }] = endorsements;
-  return {
-    id,
-    studentId: student.id,
-    studentName: getFullName(student),
-    endorsementIds: endorsements.map((endorsement) => endorsement.id),
-    acNumbers: endorsements.flatMap(({ acNumber }) => acNumber ?? []).join(", "),
-    issuedAt,
-    isVoid: voidedAt !== null,
-  };
+function createEntry(student, endorsements, title, attempts) {
+  const { id, issuedAt, voidedAt } = endorsements[0];
+  return { id, student, endorsements, title, issuedAt, isVoid: voidedAt !== null, attempts };
 }
 
 function listSoloEntries(student, endorsements) {
   return endorsements
     .filter((endorsement) => endorsement.retentionCategory === "solo" && isOwnEndorsement(endorsement))
-    .map((endorsement) => ({
-      ...createEntry(student, [endorsement]),
-      title: joinDetails(endorsement.title, endorsement.values.makeModel),
-    }));
+    .map((endorsement) =>
+      createEntry(student, [endorsement], joinDetails(endorsement.title, endorsement.values.makeModel), null),
+    );
 }
 
 function listAttempts(events, testKind, rating) {
@@ -77,13 +67,11 @@ function listEntriesOfTest(student, endorsements, events) {
   const attemptsByEndorsement = pairAttempts(validEndorsements, attempts);
   const getEntryKey = (endorsement) => [endorsement.issuedAt, isRetest(endorsement), !endorsement.voidedAt].join();
 
-  return listGroups(endorsements.filter(isOwnEndorsement), getEntryKey).map((group) => ({
-    ...createEntry(student, group),
-    title: getTestTitle(group[0]),
-    attempts: attempts.filter((attempt) =>
-      group.some((endorsement) => attemptsByEndorsement.get(endorsement)?.includes(attempt)),
-    ),
-  }));
+  return listGroups(endorsements.filter(isOwnEndorsement), getEntryKey).map((group) => {
+    const isTakenUnderGroup = (attempt) =>
+      group.some((endorsement) => attemptsByEndorsement.get(endorsement)?.includes(attempt));
+    return createEntry(student, group, getTestTitle(group[0]), attempts.filter(isTakenUnderGroup));
+  });
 }
 
 const listStudentEntries = memoizeByObject(({ student, endorsements, events }) => {
@@ -97,12 +85,12 @@ const listStudentEntries = memoizeByObject(({ student, endorsements, events }) =
 });
 
 function compareEntries(left, right) {
-  return compareStrings(right.issuedAt, left.issuedAt) || compareStrings(left.studentName, right.studentName);
+  return compareStrings(right.issuedAt, left.issuedAt) || compareStrings(left.student.lastName, right.student.lastName);
 }
 
 /**
- * Returns the record of 14 CFR 61.189(b) as { soloEntries, testEntries }, newest first. An entry is { id, studentId,
- * studentName, endorsementIds, acNumbers, title, issuedAt, isVoid }; a test entry adds attempts: [{ date, result }].
+ * Returns the record of 14 CFR 61.189(b) as { soloEntries, testEntries }, newest first. An entry is { id, student,
+ * endorsements, title, issuedAt, isVoid, attempts }. attempts is [{ date, result }], or null in a solo entry.
  */
 export const buildInstructorRecord = memoizeByObject((allStudentRecords) => {
   const entriesByStudent = allStudentRecords.map((studentRecords) => listStudentEntries(studentRecords));

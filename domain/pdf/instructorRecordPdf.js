@@ -1,6 +1,7 @@
 import { formatDate } from "../dates";
 import { getResultChip, NO_TEST_CHIP, VOID_CHIP } from "../instructorRecord/chips";
 import { formatCertificate } from "../signer";
+import { getFullName } from "../studentName";
 import { formatCount } from "../text";
 import { markup } from "./markup";
 import { renderChip, renderDocument } from "./page";
@@ -12,15 +13,19 @@ function renderResults({ isVoid, attempts }) {
   return attempts.map(({ result, date }) => markup`<p>${renderChip(getResultChip(result))} ${formatDate(date)}</p>`);
 }
 
+function renderAcNumbers({ endorsements }) {
+  return endorsements.flatMap(({ acNumber }) => acNumber ?? []).join(", ");
+}
+
 function renderSoloTitle({ title, isVoid }) {
   return [title, " ", isVoid && renderChip(VOID_CHIP)];
 }
 
 const DATE_AND_NAME_COLUMNS = [
   { title: "Endorsed", widthPercent: 14, renderCell: ({ issuedAt }) => formatDate(issuedAt) },
-  { title: "Student", widthPercent: 21, renderCell: ({ studentName }) => markup`<b>${studentName}</b>` },
+  { title: "Student", widthPercent: 21, renderCell: ({ student }) => markup`<b>${getFullName(student)}</b>` },
 ];
-const AC_COLUMN = { title: "AC no.", widthPercent: 9, renderCell: ({ acNumbers }) => acNumbers };
+const AC_COLUMN = { title: "AC no.", widthPercent: 9, renderCell: renderAcNumbers };
 
 const SOLO_COLUMNS = [
   ...DATE_AND_NAME_COLUMNS,

@@ -69,7 +69,7 @@ function renderEndorsements(studentRecords, today) {
 function renderEvents({ events }) {
   const renderTest = (event) =>
     markup`<b>${joinDetails(getEventTitle(event), RATINGS_BY_ID[event.rating]?.label)}</b>${renderNote(event.notes)}`;
-  const renderResult = ({ result, score }) => [renderChip(getResultChip(result)), score !== null && ` Score ${score}`];
+  const renderResult = ({ result, score }) => [renderChip(getResultChip(result)), score !== null && ` Score ${score}%`];
   return renderTable({
     title: "Stage checks and tests",
     emptyMessage: "No stage checks or tests on file.",

@@ -1,6 +1,6 @@
 import { INITIAL_TRANSFORM, MAX_SCALE, panTransform, zoomTransform } from "../../domain/zoom";
 
-const VIEWPORT = { width: 400, height: 600 };
+const VIEWPORT = { width: 400, height: 600, imageAspectRatio: 2 / 3 };
 const CENTER = { x: 200, y: 300 };
 
 test("keeps the content under the focal point in place", () => {
@@ -17,4 +17,9 @@ test("centers the content when zoomed all the way out", () => {
 
 test("stops a pan at the edge of the content", () => {
   expect(panTransform({ scale: 2, x: 0, y: 0 }, { x: 900, y: -900 }, VIEWPORT)).toEqual({ scale: 2, x: 200, y: -300 });
+});
+
+test("keeps a wide image centered while it is shorter than the viewport", () => {
+  const viewport = { ...VIEWPORT, imageAspectRatio: 2 };
+  expect(panTransform({ scale: 2, x: 0, y: 0 }, { x: 0, y: 900 }, viewport).y).toBe(0);
 });

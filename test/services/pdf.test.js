@@ -48,6 +48,13 @@ describe("endorsement PDF", () => {
     );
   });
 
+  test("prints the whole text around its bold values", async () => {
+    const values = { makeModel: "Cessna 172", limitations: "day only" };
+    const text = "Edited: may solo a Cessna 172, and only a Cessna 172.\nLimitations: day only.";
+    const html = await renderEndorsement({ text, values });
+    expect(html.replace(/<\/?b>/g, "")).toContain(text);
+  });
+
   test("marks a void", async () => {
     expect(await renderEndorsement({ voidedAt: "2027-03-01T12:00:00.000Z" })).toContain(">VOID<");
   });

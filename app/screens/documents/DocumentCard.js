@@ -5,6 +5,8 @@ import { isSupersededOrClosed } from "../../../domain/documents/documentGroups";
 import { describeStatus, formatDaysLeft, getStatusChip } from "../../../domain/status/statusLabels";
 import PhotoCard from "../photos/PhotoCard";
 
+/** Replaced by no-break spaces, so that a narrow card wraps before the date. */
+const SPACES_INSIDE_DATE = / (?=\d)/g;
 const TYPE_ICONS = { medical: "medkit-outline", studentPilotCert: "id-card-outline" };
 
 function getSubtitle({ type, expiresAt, addedAt }, status) {
@@ -27,7 +29,7 @@ export default function DocumentCard({ document, status, today }) {
       imageId={document.imageId}
       icon={TYPE_ICONS[document.type]}
       title={DOCUMENT_TYPE_LABELS[document.type]}
-      subtitle={getSubtitle(document, status)}
+      subtitle={getSubtitle(document, status)?.replace(SPACES_INSIDE_DATE, "\u00a0")}
       chip={getChip(status, today)}
       onPress={() => navigation.navigate("DocumentDetail", { studentId: document.studentId, documentId: document.id })}
     />

@@ -6,7 +6,9 @@ import StatusChip from "../../../components/StatusChip";
 import { SPACING } from "../../../constants/theme";
 import { formatDate } from "../../../domain/dates";
 import { getResultChip, NO_TEST_CHIP, VOID_CHIP } from "../../../domain/instructorRecord/chips";
+import { getFullName } from "../../../domain/studentName";
 import { joinDetails } from "../../../domain/text";
+import StudentAvatar from "../../common/StudentAvatar";
 
 function listChips({ isVoid, attempts }) {
   if (isVoid) return [VOID_CHIP];
@@ -20,13 +22,15 @@ function listChips({ isVoid, attempts }) {
 
 export default function RecordEntryRow({ entry }) {
   const navigation = useNavigation();
-  const { studentId, endorsementIds } = entry;
+  const { student } = entry;
+  const endorsementIds = entry.endorsements.map(({ id }) => id);
   const chips = listChips(entry);
   return (
     <ListRow
-      title={entry.studentName}
+      leading={<StudentAvatar student={student} size={40} />}
+      title={getFullName(student)}
       subtitle={entry.title}
-      onPress={() => navigation.navigate("EndorsementDetail", { studentId, endorsementIds })}
+      onPress={() => navigation.navigate("EndorsementDetail", { studentId: student.id, endorsementIds })}
     >
       <AppText variant="detail" color="textSecondary">
         {`Endorsed ${formatDate(entry.issuedAt)}`}

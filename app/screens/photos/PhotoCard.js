@@ -17,13 +17,11 @@ export default function PhotoCard({ imageId, icon = NO_PHOTO.icon, title, subtit
   const { colors } = useTheme();
   const uri = useImageUri(imageId, { isThumbnail: true });
   const placeholder = uri === null && (imageId ? MISSING_PHOTO : { ...NO_PHOTO, icon });
-  const label = [title, subtitle, chip?.label, placeholder && placeholder.message].filter(Boolean).join(", ");
+  const label = [title, subtitle, placeholder && placeholder.message, chip?.label].filter(Boolean).join(", ");
   return (
-    <Card aria-label={label} isPadded={false} onPress={onPress} style={styles.card}>
+    <Card aria-label={label} isPadded={false} onPress={onPress} style={[styles.card, { borderColor: colors.divider }]}>
       <LinearGradient colors={[colors.headerGradientEnd, colors.header]} style={styles.frame}>
         {uri && <Image aria-hidden source={{ uri }} style={StyleSheet.absoluteFill} />}
-        <View style={styles.chipRow}>{chip && <StatusChip {...chip} />}</View>
-        {placeholder && <PhotoPlaceholder {...placeholder} color="onHeaderMuted" />}
         <LinearGradient colors={CAPTION_COLORS} locations={CAPTION_LOCATIONS} style={styles.caption}>
           <AppText weight="medium" color="onHeader">
             {title}
@@ -34,20 +32,24 @@ export default function PhotoCard({ imageId, icon = NO_PHOTO.icon, title, subtit
             </AppText>
           )}
         </LinearGradient>
+        {placeholder && <PhotoPlaceholder {...placeholder} color="onHeaderMuted" />}
+        <View style={styles.chipRow}>{chip && <StatusChip {...chip} />}</View>
       </LinearGradient>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, borderWidth: 1 },
+  // The caption is read first and drawn at the bottom.
   frame: {
     flexGrow: 1,
-    minHeight: 196,
+    minHeight: 176,
+    flexDirection: "column-reverse",
     justifyContent: "space-between",
     overflow: "hidden",
-    borderRadius: RADIUS.card,
+    borderRadius: RADIUS.card - 1,
   },
-  chipRow: { minHeight: 40, padding: SPACING.sm },
+  chipRow: { minHeight: 28, padding: SPACING.sm, paddingBottom: 0 },
   caption: { padding: 10, paddingTop: 32 },
 });

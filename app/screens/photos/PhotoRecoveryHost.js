@@ -7,6 +7,7 @@ import Button from "../../../components/Button";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
 import useAction from "../../../context/useAction";
+import { DISCARD_CONFIRMATION } from "../../../context/useDiscardGuard";
 import { getDisplayName } from "../../../domain/studentName";
 import DocumentSheet from "../documents/DocumentSheet";
 import StoredImage from "./StoredImage";
@@ -25,7 +26,7 @@ const ACTION_LABELS = {
 export default function PhotoRecoveryHost() {
   const navigation = useNavigation();
   const { documents, instructor, photoPicker, store, students } = useServices();
-  const { showSnackbar } = useFeedback();
+  const { confirmAction, showSnackbar } = useFeedback();
   const { runAction, isRunning } = useAction();
   const [photo, setPhoto] = useState(null);
   const [isFormOpen, setIsFormOpen] = useState(false);
@@ -39,6 +40,10 @@ export default function PhotoRecoveryHost() {
   const { kind, studentId } = target;
   const studentRecords = studentId && store.getStudentRecords(studentId);
   const closeSheet = () => setPhoto(null);
+
+  async function requestClose() {
+    if (await confirmAction(DISCARD_CONFIRMATION)) closeSheet();
+  }
 
   function savePhoto() {
     if (kind === "endorsement") return documents.attachSignedCopy({ id: target.endorsementId, studentId }, uri);
@@ -74,7 +79,7 @@ export default function PhotoRecoveryHost() {
   return (
     <BottomSheet
       title="Keep this photo?"
-      onClose={closeSheet}
+      onClose={requestClose}
       footer={
         <>
           <Button label={ACTION_LABELS[kind]} isBusy={isRunning} onPress={acceptPhoto} />

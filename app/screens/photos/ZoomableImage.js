@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
@@ -18,7 +20,13 @@ const PAN_BUTTONS = [
 /** Fills its parent with the image at uri. Buttons do everything that the gestures do. */
 export default function ZoomableImage({ uri, label }) {
   const { colors } = useTheme();
-  const { scale, gesture, animatedStyle, handleLayout, zoomTo, panBy } = useZoom();
+  const { scale, gesture, animatedStyle, handleLayout, zoomTo, panBy } = useZoom(uri);
+  const isZoomed = scale > MIN_SCALE;
+  const navigation = useNavigation();
+
+  // On iOS, a pan to the right would otherwise also swipe the screen away.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isZoomed }), [isZoomed, navigation]);
+
   const toolbarStyle = [styles.toolbar, { backgroundColor: colors.summaryButton }];
   return (
     <View style={styles.fill}>
@@ -37,7 +45,7 @@ export default function ZoomableImage({ uri, label }) {
         </View>
       </GestureDetector>
       <View style={styles.controls}>
-        {scale > MIN_SCALE && (
+        {isZoomed && (
           <View style={toolbarStyle}>
             {PAN_BUTTONS.map(({ offset, ...buttonProps }) => (
               <IconButton key={buttonProps.label} {...buttonProps} color="onHeader" onPress={() => panBy(offset)} />
@@ -49,7 +57,7 @@ export default function ZoomableImage({ uri, label }) {
             icon="remove"
             label="Zoom out"
             color="onHeader"
-            disabled={scale <= MIN_SCALE}
+            disabled={!isZoomed}
             onPress={() => zoomTo(Math.ceil(scale) - 1)}
           />
           <AppText aria-live="polite" variant="detail" weight="medium" color="onHeader" isCentered style={styles.scale}>

@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { Image } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -8,11 +9,17 @@ import { INITIAL_TRANSFORM, MIN_SCALE, panTransform, zoomTransform } from "../..
 const DOUBLE_TAP_SCALE = 3;
 const EMPTY_SIZE = { width: 0, height: 0 };
 
-/** Pinch, pan and double tap for one view. scale is the last settled scale; zoomTo and panBy serve buttons. */
-export default function useZoom() {
+/** Pinch, pan and double tap for the image at uri. scale is the last settled scale; zoomTo and panBy serve buttons. */
+export default function useZoom(uri) {
   const [scale, setScale] = useState(MIN_SCALE);
-  const [viewport, setViewport] = useState(EMPTY_SIZE);
+  const [size, setSize] = useState(EMPTY_SIZE);
+  const [imageAspectRatio, setImageAspectRatio] = useState(1);
   const transform = useSharedValue(INITIAL_TRANSFORM);
+  const viewport = { ...size, imageAspectRatio };
+
+  useEffect(() => {
+    Image.getSize(uri, (width, height) => setImageAspectRatio(width / height));
+  }, [uri]);
 
   function animateTo(nextTransform) {
     transform.set(withTiming(nextTransform, { duration: ANIMATION_DURATION_MS }));
@@ -29,7 +36,6 @@ export default function useZoom() {
   }
 
   const pinch = Gesture.Pinch()
-    .withTestId("photo-pinch")
     .onChange(({ scaleChange, focalX, focalY }) => {
       const current = transform.get();
       transform.set(zoomTransform(current, current.scale * scaleChange, { x: focalX, y: focalY }, viewport));
@@ -52,7 +58,7 @@ export default function useZoom() {
   });
 
   function handleLayout({ nativeEvent: { layout } }) {
-    setViewport({ width: layout.width, height: layout.height });
+    setSize({ width: layout.width, height: layout.height });
   }
 
   const gesture = Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan));
