@@ -5,11 +5,16 @@ const DURATION = /\d+ (?:calendar )?(?:day|week|month)s?/;
 const LIMITS = [NUMERIC_DATE.source, `${MONTH.source}\\.? \\d+`, `\\d+ ${MONTH.source}`, DURATION.source];
 const TIME_LIMIT = new RegExp(`${LIMIT_PHRASE.source}(?:${LIMITS.join("|")})`, "gi");
 
+const PERIOD_UNITS = { days: "day", calendarMonths: "month" };
+
+function isValidityPeriod(timeLimit, { kind, periodCount }) {
+  return timeLimit.includes(` ${periodCount} `) && timeLimit.toLowerCase().includes(PERIOD_UNITS[kind]);
+}
+
 /**
- * Returns a phrase such as "expires 4/1/27" that text has and the validity of wording does not account for, or
- * undefined. Without an end date, the app would show such an endorsement as lasting longer than its text says.
+ * Returns a phrase of text, such as "expires 4/1/27", that validity does not account for, or undefined.
+ * Without an end date, the app would show such an endorsement as lasting longer than its text says.
  */
-export function findAddedTimeLimit(text, wording) {
-  const trackedLimits = wording.validity.kind === "none" ? null : wording.body.match(TIME_LIMIT);
-  return text.match(TIME_LIMIT)?.find((timeLimit) => !trackedLimits?.includes(timeLimit));
+export function findAddedTimeLimit(text, validity) {
+  return text.match(TIME_LIMIT)?.find((timeLimit) => !isValidityPeriod(timeLimit, validity));
 }

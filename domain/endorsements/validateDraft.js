@@ -55,7 +55,7 @@ export function findTextError({ wording, body, endorsement: { text, values } }) 
 
 function findEndDateError({ wording, endorsement, periodEnd, endDate }, issuedAt) {
   if (endDate === null) {
-    const timeLimit = findAddedTimeLimit(endorsement.text, wording);
+    const timeLimit = findAddedTimeLimit(endorsement.text, wording.validity);
     return timeLimit && `The wording says “${timeLimit}”. Choose that end date so it’s tracked.`;
   }
   if (!isValidDate(endDate) || endDate < issuedAt) return "Choose the issue date or a later one.";

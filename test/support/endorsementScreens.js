@@ -1,3 +1,4 @@
+import { fireEvent, screen } from "@testing-library/react-native";
 import { buildInstructor, buildStudent, STUDENT_ID } from "./builders";
 import { pressButton, pressTab } from "./interactions";
 import { renderApp } from "./renderApp";
@@ -12,7 +13,8 @@ export async function openEndorsementsSection(seed) {
 
 /** Opens the editor from the section, through the picker's bundle or wording whose spoken name matches name. */
 export async function openEditor(name) {
-  await pressButton("Issue");
+  // By label, because the solo card can have links with the same text.
+  fireEvent.press(screen.getByLabelText("Issue"));
   await pressButton(name);
 }
 

@@ -7,7 +7,6 @@ import { BUNDLES_BY_ID } from "../../../constants/bundles";
 import { listRequirementWarnings } from "../../../domain/endorsements/warnings";
 import DeletedRecordScreen from "../../common/DeletedRecordScreen";
 import EntryFields from "./EntryFields";
-import ProfileBanner from "./ProfileBanner";
 import SignerFields from "./SignerFields";
 import TestFields from "./TestFields";
 import useDraftContext from "./useDraftContext";
@@ -29,7 +28,7 @@ function getIssueLabel({ entries, signer }) {
 /** The editor for one wording, a bundle or a renewal. params are those of the EndorsementEditor route. */
 export default function EndorsementForm({ studentRecords, params }) {
   const context = useDraftContext(studentRecords);
-  const { form, evaluation, errors } = useEndorsementForm(params, context);
+  const { form, evaluation, errors, openProfile, requestIssue } = useEndorsementForm(params, context);
   const { entries, omittedWordings, signer } = evaluation;
   if (entries.length === 0 && !params.bundleId) return <DeletedRecordScreen recordName="wording" />;
 
@@ -41,21 +40,16 @@ export default function EndorsementForm({ studentRecords, params }) {
       label={getIssueLabel(evaluation)}
       icon="lock-closed-outline"
       isBusy={form.isSaving}
-      onPress={form.saveForm}
+      onPress={requestIssue}
     />
   );
 
   return (
     <Screen title={getTitle(params, entries)}>
-      <PageScrollView
-        footer={
-          <>
-            {Boolean(submitErrors.profile) && <ProfileBanner message={errors.profile} />}
-            {issueButton}
-          </>
-        }
-      >
-        {Boolean(errors.profile) && !submitErrors.profile && <ProfileBanner message={errors.profile} />}
+      <PageScrollView footer={issueButton}>
+        {Boolean(errors.profile) && (
+          <Banner tone="error" message={errors.profile} action={{ label: "Edit profile", onPress: openProfile }} />
+        )}
         {entries.length > 0 && (
           <ValidityCard
             entries={entries}

@@ -17,6 +17,7 @@ export default function EndorsementRow({ endorsement, status, today, options, on
     getRequirementNote(endorsement, status),
     signer.isOtherInstructor && `Signed by ${signer.name}`,
   );
+  const hasUnmetRequirement = status.lapsedRequiredGroups.length + status.missingRequiredGroups.length > 0;
   const openMenu = options.length > 0 ? () => showMenu({ title, options }) : undefined;
 
   return (
@@ -39,7 +40,11 @@ export default function EndorsementRow({ endorsement, status, today, options, on
       onLongPress={openMenu}
     >
       {Boolean(note) && (
-        <AppText variant="detail" color="textSecondary">
+        <AppText
+          variant="detail"
+          weight={hasUnmetRequirement ? "medium" : "regular"}
+          color={hasUnmetRequirement ? "warning" : "textSecondary"}
+        >
           {note}
         </AppText>
       )}

@@ -10,7 +10,6 @@ import { formatLogbookDate } from "../../../domain/dates";
 import { splitIssuedText } from "../../../domain/endorsements/issuedText";
 import { formatReference } from "../../../domain/endorsements/labels";
 import { formatCertificate } from "../../../domain/signer";
-import { joinDetails } from "../../../domain/text";
 import FilledText from "./FilledText";
 
 /** The locked text of an endorsement, above its signature line. */
@@ -38,9 +37,14 @@ export default function IssuedCard({ endorsement }) {
       <Divider />
       <View>
         <AppText weight="medium">{signer.name}</AppText>
-        <AppText variant="detail" color="textSecondary">
-          {joinDetails(formatLogbookDate(issuedAt), formatCertificate(signer))}
-        </AppText>
+        <View style={styles.signatureLine}>
+          <AppText variant="detail" color="textSecondary">
+            {formatLogbookDate(issuedAt)}
+          </AppText>
+          <AppText variant="detail" color="textSecondary">
+            {formatCertificate(signer)}
+          </AppText>
+        </View>
       </View>
     </Card>
   );
@@ -56,6 +60,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: 20, borderTopWidth: 4 },
   referenceRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   reference: { flex: 1 },
+  signatureLine: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md },
   voidTitle: { textDecorationLine: "line-through" },
   signature: { width: 200, height: 64, borderRadius: RADIUS.input, backgroundColor: PALETTES.light.surface },
 });

@@ -46,7 +46,8 @@ export default function VoidSheet({ endorsement, studentRecords, onClose }) {
       footer={<Button label="Void endorsement" variant="destructive" isBusy={form.isSaving} onPress={form.saveForm} />}
     >
       <AppText color="textSecondary">
-        “{endorsement.title}” stays in the record, marked VOID, and its reminders stop. This can’t be undone.
+        “{endorsement.title}” stays in the record, marked VOID, and its reminders stop. This can’t be undone. Mark it
+        void in the logbook too.
       </AppText>
       <TextField label="Reason (optional)" {...bindTextField(form, "reason")} />
       {items.length > 0 && (

@@ -10,6 +10,7 @@ import { describeIssue } from "../../../domain/endorsements/labels";
 import { validateEvaluation } from "../../../domain/endorsements/validateDraft";
 
 const ISSUING_ROUTE_NAMES = ["EndorsementPicker", "EndorsementEditor"];
+const PROFILE_REFUSAL = { title: "Not issued", confirmLabel: "Edit profile", cancelLabel: "Keep editing" };
 
 /** Returns the action that replaces the picker and the editor, so that Back returns to where issuing began. */
 function createShowIssuedAction(state, params) {
@@ -32,7 +33,7 @@ function createConfirmation(evaluation, { studentRecords, today }) {
   };
 }
 
-/** Returns the Formik form of a draft, its evaluation, and its errors by path. */
+/** Returns the Formik form of a draft, its evaluation, its errors by path, and the editor's two actions. */
 export default function useEndorsementForm(params, context) {
   const navigation = useNavigation();
   const { endorsements } = useServices();
@@ -59,5 +60,13 @@ export default function useEndorsementForm(params, context) {
   }
 
   const evaluation = evaluateDraft(form.values, context);
-  return { form, evaluation, errors: validateEvaluation(evaluation) };
+  const errors = validateEvaluation(evaluation);
+  // The profile opens on top of the editor, which stays mounted and so keeps its draft.
+  const openProfile = () => navigation.navigate("InstructorProfile");
+
+  async function offerProfileFix() {
+    if (await confirmAction({ ...PROFILE_REFUSAL, message: errors.profile })) openProfile();
+  }
+
+  return { form, evaluation, errors, openProfile, requestIssue: errors.profile ? offerProfileFix : form.saveForm };
 }

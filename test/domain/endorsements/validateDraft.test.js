@@ -99,7 +99,10 @@ describe("a time limit in the limitations", () => {
     ).toEqual({});
   });
 
-  test.each(["until sunset", "runway 7/25 only", "dual every 14 days"])("is not found in %j", (limitations) => {
-    expect(validateSolo({ values: { limitations } })).toEqual({});
-  });
+  test.each(["until sunset", "runway 7/25 only", "dual every 14 days", "valid for 90 days"])(
+    "is not found in %j",
+    (limitations) => {
+      expect(validateSolo({ values: { limitations } })).toEqual({});
+    },
+  );
 });
