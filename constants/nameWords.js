@@ -5,14 +5,16 @@ function createWordSet(text) {
 }
 
 export const TITLES = createWordSet(`
-  mr mrs ms mx miss mister dr doctor prof professor rev reverend fr father pastor rabbi sir dame hon
+  mr mrs ms mx miss mister dr doctor prof professor rev reverend fr father pastor rabbi sir dame
   sra srta dra herr frau mme mlle coach officer cadet
   capt cpt captain lt ltc ltcol ltjg lieutenant colonel cdr cmdr lcdr commander admiral ensign
   sgt ssgt tsgt msgt ssg sfc sergeant cpl corporal pvt pfc spc airman
 `);
 
 /** Titles that are also given names or initials. */
-export const AMBIGUOUS_TITLES = createWordSet("major maj general gen col adm ens chief judge doc imam ing sr student");
+export const AMBIGUOUS_TITLES = createWordSet(`
+  major maj general gen col adm ens chief judge hon doc med imam ing sr student
+`);
 
 export const GENERATIONAL_SUFFIXES = createWordSet("jr jnr sr snr ii iii iv 2nd 3rd 4th");
 
@@ -31,7 +33,7 @@ export const UPPERCASE_CREDENTIALS = createWordSet("do ma ms ba bs pe mei");
 export const SURNAME_PARTICLES = createWordSet(`
   van vande vanden vander von vom zu der den ter ten op af
   de del dela della delle degli dei des di da dal dalla das do dos du la le las lo los
-  st ste saint san santa mac mc ni bin binti binte bint ibn ben abu al el
+  st ste saint san santa mac mc ni bin binti binte bint ibn ben abu al el بن بنت
 `);
 
 /** Words that join two surnames, as in Ortega y Gasset. Matched in lowercase only, because "E" is an initial. */

@@ -3,6 +3,9 @@ import { normalizeLine } from "../text";
 const KEYCAP_EMOJI = /[\d#*]\ufe0f?\u20e3/g;
 /** Pictographs, flags, skin tones, and the tag characters of regional flags. */
 const EMOJI = /[\p{So}\p{Extended_Pictographic}\p{Co}]|[\u{1f3fb}-\u{1f3ff}]|[\u{e0020}-\u{e007f}]|\ufe0e|\ufe0f/gu;
+/** Mathematical and full-width letters. Normalizing the whole name to NFKC would also alter Thai spelling. */
+const STYLED_LETTERS = /[\u{1d400}-\u{1d7cb}\uff21-\uff5a]/gu;
+const QUOTED_FULL_NAME = /^["“]([^"“”]+ [^"“”]+)["”](?= ?<|$)/;
 const EMOTICONS = /[:;]-?[()]|<3/g;
 /** A joiner inside a word is spelling in Persian and Indic scripts; elsewhere it is left over from an emoji. */
 const STRAY_JOINERS = /(?<![\p{L}\p{M}])(?:\u200c|\u200d)+|(?<=[a-z])(?:\u200c|\u200d)+/gu;
@@ -23,8 +26,10 @@ export function hasLetter(text) {
  * separator. Returns "" when no letter remains.
  */
 export function cleanName(text) {
-  const plainText = removeBracketedNotes(removeEmoji(normalizeLine(text ?? "")));
-  const segments = plainText
+  const plainText = normalizeLine(text ?? "")
+    .replace(STYLED_LETTERS, (letter) => letter.normalize("NFKC"))
+    .replace(QUOTED_FULL_NAME, "$1");
+  const segments = removeBracketedNotes(removeEmoji(plainText))
     .replace(QUOTED_NICKNAMES, " ")
     .replace(EMAIL_ADDRESSES, " ")
     .split(NOTE_SEPARATOR)

@@ -21,17 +21,17 @@ export const EMPTY_NAME = { firstName: "", middleName: "", lastName: "", nameSuf
 const CJK_NAME = /^[\p{sc=Han}\p{sc=Hangul}][\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana}ー ]*$/u;
 const CJK_HONORIFIC = /(?<=.) ?(?:さん|くん|ちゃん|様|先生|女士|小姐|님|씨)$/;
 const COUPLE_WITH_ONE_SURNAME = /^(\S+) (?:&|\+|and) \S+ /;
-const SECOND_PERSON = / (?:&|\+|and) .*/;
+/** A second person, or a note such as "from the airport". */
+const TRAILING_PHRASE = / (?:&|\+|and|from|at) .*/;
 
 /** Splits a display name that cleanName has cleaned into the fields of EMPTY_NAME. An organization has no name. */
 export function splitName(displayName) {
   if (CJK_NAME.test(displayName)) return { ...EMPTY_NAME, ...splitCjkName(displayName.replace(CJK_HONORIFIC, "")) };
-  if (isListed(ORGANIZATION_WORDS, displayName.split(" ").at(-1))) return EMPTY_NAME;
 
-  const tokens = tokenizeName(displayName.replace(COUPLE_WITH_ONE_SURNAME, "$1 ").replace(SECOND_PERSON, ""));
+  const tokens = tokenizeName(extractPersonName(displayName));
   const suffixIndex = tokens.findIndex((token, index) => index > 0 && isGenerationalSuffix(token));
   const nameTokens = removeAmbiguousSuffixes(
-    tokens.filter((token, index) => index !== suffixIndex && !isListed(CREDENTIALS, token) && !/\d/.test(token)),
+    tokens.filter((token, index) => index !== suffixIndex && !isCredential(token) && !/\d/.test(token)),
   );
   const [leadingWords = [], wordsAfterComma] = splitAtCommas(nameTokens);
   const name = wordsAfterComma ? splitSurnameFirst(leadingWords, wordsAfterComma) : splitGivenNameFirst(leadingWords);
@@ -43,8 +43,20 @@ export function findGenerationalSuffix(text) {
   return tokenizeName(text).find(isGenerationalSuffix) ?? "";
 }
 
+/** Returns the part of displayName that names one person: "" for "Skyways, LLC", "Tom Varga" for "Tom Varga, Bay Aero". */
+function extractPersonName(displayName) {
+  const text = displayName.replace(COUPLE_WITH_ONE_SURNAME, "$1 ").replace(TRAILING_PHRASE, "");
+  if (!isListed(ORGANIZATION_WORDS, text.split(" ").at(-1))) return text;
+  return text.match(/^([^,]+), [^\s,]+ /)?.[1] ?? "";
+}
+
 function isListed(wordSet, word = "") {
   return wordSet.has(foldText(word).replaceAll(".", ""));
+}
+
+/** Also matches a joined form, such as "CFI/CFII" or "CFI-I". */
+function isCredential(word) {
+  return isListed(CREDENTIALS, word.split(/[/-]/)[0]);
 }
 
 /** "J.R." is a pair of initials. */
@@ -56,6 +68,7 @@ function isGenerationalSuffix(word) {
 function tokenizeName(text) {
   return text
     .replace(/[,，、،]/g, " , ")
+    .replace(/(?<=\p{Ll}{2})\d+(?!\S)/gu, "")
     .replace(/(\p{L}{2}\.)(?=\p{L}{2})/gu, "$1 ")
     .split(/[\s_・]+|(?<=\p{sc=Han})·/u)
     .filter((token) => token === "," || hasLetter(token));
@@ -72,8 +85,8 @@ function removeAmbiguousSuffixes(tokens) {
   const otherTokens = tokens.slice(0, -1);
   if (removeTitles(otherTokens.filter(hasLetter)).length < 2) return tokens;
 
-  const isCredential = isListed(UPPERCASE_CREDENTIALS, lastToken) && isUppercase(lastToken) && !isUppercase(tokens[0]);
-  const isSuffix = lastToken === "," || isCredential || isListed(AMBIGUOUS_SUFFIXES, lastToken);
+  const isDegree = isListed(UPPERCASE_CREDENTIALS, lastToken) && isUppercase(lastToken) && !isUppercase(tokens[0]);
+  const isSuffix = lastToken === "," || isDegree || isListed(AMBIGUOUS_SUFFIXES, lastToken);
   return isSuffix ? removeAmbiguousSuffixes(otherTokens) : tokens;
 }
 
@@ -116,7 +129,8 @@ function isVietnameseOrder(words) {
 
 function isSurnameStart(words, index) {
   if (index === words.length - 1) return true;
-  const isParticle = isListed(SURNAME_PARTICLES, words[index]);
+  // The Irish particle differs from the initial "O" only by its accent.
+  const isParticle = isListed(SURNAME_PARTICLES, words[index]) || words[index] === "Ó";
   const isCaseMeaningful = !isLowercase(words.at(-1));
   // "de la Cruz" is a surname alone, but "Van Morrison" and "al smith" start with a given name.
   if (index === 0) return isParticle && isLowercase(words[0]) && isCaseMeaningful;
