@@ -50,7 +50,7 @@ export default function CollapsingHeaderLayout({
 
   return (
     <View onLayout={(event) => setLayoutHeight(event.nativeEvent.layout.height)} style={styles.layout}>
-      <Animated.View style={[styles.overlay, translationStyle]}>
+      <Animated.View pointerEvents="box-none" style={[styles.overlay, translationStyle]}>
         <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)} style={styles.header}>
           {header}
         </View>
@@ -66,6 +66,6 @@ export default function CollapsingHeaderLayout({
 // box-none passes a drag that starts on the header to the section beneath it.
 const styles = StyleSheet.create({
   layout: { flex: 1, overflow: "hidden" },
-  overlay: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: "box-none" },
+  overlay: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1 },
   header: { pointerEvents: "box-none" },
 });
