@@ -49,5 +49,6 @@ test("keeps a student from Contacts, their progress and their solo endorsement a
   // 3 marked items, and the 3 sign-off items that the endorsements completed.
   await expect(page.getByRole("button", { name: `${STUDENT_NAME} 6% Part 61 • Private Pilot` })).toBeVisible();
   await openStudent(page, STUDENT_NAME, "Endorsements");
+  await pressButton(page, /^Solo: first 90 days/);
   await expect(page.getByText("May 30, 2027").first()).toBeVisible();
 });

@@ -49,12 +49,14 @@ export default function StudentList({ summaries }) {
     { value: "active", label: `Active ${matches.active.length}` },
     { value: "archived", label: `Archived ${matches.archived.length}` },
   ];
+  const isSearching = query.trim() !== "";
+  // A search hides everything above its field, which leaves room for the results above the keyboard.
   const header = (
     <>
-      <GreetingHeader hasStudents />
-      <ContentColumn style={styles.controls}>
-        <AlertCountButton />
-        <AppBanner />
+      {!isSearching && <GreetingHeader hasStudents />}
+      <ContentColumn style={[styles.controls, isSearching && styles.searchingControls]}>
+        {!isSearching && <AlertCountButton />}
+        {!isSearching && <AppBanner />}
         <SearchField label="Search students" value={query} onChangeText={setQuery} />
         <ChipGroup label="Show" isLabelHidden options={filterOptions} value={filter} onChange={setFilter} />
       </ContentColumn>
@@ -70,7 +72,7 @@ export default function StudentList({ summaries }) {
       ListEmptyComponent={
         <EmptyStudentList
           filter={filter}
-          isSearching={query.trim() !== ""}
+          isSearching={isSearching}
           otherMatchCount={matches[filter === "active" ? "archived" : "active"].length}
           onChangeFilter={setFilter}
         />
@@ -86,4 +88,5 @@ export default function StudentList({ summaries }) {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md, marginTop: -32, paddingBottom: SPACING.md },
+  searchingControls: { marginTop: SPACING.lg },
 });

@@ -26,6 +26,9 @@ export default function BuiltInTemplateScreen({ navigation, route }) {
   const header = (
     <ContentColumn style={styles.header}>
       <Card style={styles.summary}>
+        <AppText role="heading" aria-level={2} variant="title">
+          {name}
+        </AppText>
         <View style={styles.chips}>
           <StatusChip tone="primary" label={TRAINING_PATH_LABELS[pathType]} />
           <StatusChip icon="lock-closed" label="Built in" />
@@ -55,7 +58,7 @@ export default function BuiltInTemplateScreen({ navigation, route }) {
   }
 
   return (
-    <Screen title={name}>
+    <Screen title="Template">
       <FlashList
         data={items}
         keyExtractor={getItemKey}

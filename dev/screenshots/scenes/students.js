@@ -47,8 +47,8 @@ export default [
     name: "form-details",
     async run(page) {
       await fillFromContact(page, "Ben Carter");
-      await pressButton(page, "More details");
-      await page.getByLabel("Notes").scrollIntoViewIfNeeded();
+      await pressButton(page, /^More details/);
+      await page.getByRole("textbox", { name: "Notes" }).scrollIntoViewIfNeeded();
     },
   },
   {
