@@ -6,15 +6,24 @@ import Icon from "./Icon";
 import IconButton from "./IconButton";
 import LinkButton from "./LinkButton";
 
+/** The action of a longer message goes below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 60;
+
 /** An inline notice. action is { label, onPress }; onDismiss adds a close button. */
 export default function Banner({ message, icon = "alert-circle", tone = "warning", action, onDismiss, style }) {
   const { colors } = useTheme();
   const { color, tint } = TONES[tone];
+  const isActionBelow = Boolean(action) && message.length > MAX_INLINE_MESSAGE_LENGTH;
   return (
     <View style={[styles.banner, onDismiss && styles.dismissible, { backgroundColor: colors[tint] }, style]}>
       <Icon name={icon} color={color} />
       <View style={styles.content}>
-        <AppText variant="detail" weight="medium" color={color} style={styles.message}>
+        <AppText
+          variant="detail"
+          weight="medium"
+          color={color}
+          style={[styles.message, isActionBelow && styles.messageAboveAction]}
+        >
           {message}
         </AppText>
         {action && <LinkButton {...action} color={color} isUnderlined />}
@@ -42,4 +51,5 @@ const styles = StyleSheet.create({
     marginLeft: SPACING.md,
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: SPACING.md },
+  messageAboveAction: { flexBasis: "100%", paddingBottom: 0, marginBottom: -SPACING.sm },
 });

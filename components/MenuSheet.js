@@ -9,8 +9,6 @@ export default function MenuSheet({ title, options, onClose }) {
       {options.map((option) => (
         <ListRow
           key={option.label}
-          aria-label={option.label}
-          accessibilityHint={option.subtitle}
           title={option.label}
           titleColor={option.isDestructive ? "error" : "textPrimary"}
           subtitle={option.subtitle}
