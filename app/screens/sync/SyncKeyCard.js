@@ -29,9 +29,7 @@ export default function SyncKeyCard({ syncKey }) {
       <View accessible role="group" aria-label={`Sync key: ${spellGroups(groups)}`} style={styles.groups}>
         {groups.map((group, index) => (
           <View key={index} style={[styles.group, { backgroundColor: colors.surfaceInset }]}>
-            <AppText weight="semibold" style={styles.digits}>
-              {group}
-            </AppText>
+            <AppText weight="semibold">{group}</AppText>
           </View>
         ))}
       </View>
@@ -52,5 +50,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.input,
   },
-  digits: { letterSpacing: 1 },
 });

@@ -2,7 +2,7 @@
 import { base64 } from "@scure/base";
 import { deriveCredential } from "../../../domain/sync/syncKey";
 import { createFakeCloudServer } from "../../fakes/createFakeCloudServer";
-import fixture from "../../fixtures/cloudFormat1.json";
+import fixture from "../../fixtures/formatVersion1/cloud.json";
 import { createDevice, syncDevices } from "../../support/sync/devices";
 
 let device;
