@@ -43,7 +43,7 @@ export default function TemplateEditorScreen({ navigation, route: { params = {} 
   const studentCount = countTemplateStudents(useStudentRecordsList(), template?.id);
   const [initialDraft] = useState(() => createInitialDraft(services, params));
   const { items, actions } = useDraftItems(initialDraft.items);
-  const { saveDraft, deleteTemplate } = useTemplateActions({ template, studentCount, initialDraft });
+  const { saveDraft, confirmDelete, isLeaving } = useTemplateActions({ template, studentCount, initialDraft });
   const [editedItem, setEditedItem] = useState(null);
   const [isPasting, setIsPasting] = useState(false);
 
@@ -55,21 +55,13 @@ export default function TemplateEditorScreen({ navigation, route: { params = {} 
     onSave: handleSave,
   });
   const isDirty = form.dirty || !dequal(items, initialDraft.items);
-  const allowLeaving = useDiscardGuard(isDirty);
-  const isDeleted = Boolean(params.templateId) && !template;
-
-  function closeEditor() {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const allowLeaving = useDiscardGuard(isDirty && !isLeaving);
+  const isDeleted = Boolean(params.templateId) && !template && !isLeaving;
 
   async function handleSave(values) {
     if (isDirty || !template) await saveDraft({ ...initialDraft, ...values, items });
-    closeEditor();
-  }
-
-  async function handleDelete() {
-    if (await deleteTemplate()) closeEditor();
+    allowLeaving();
+    navigation.goBack();
   }
 
   function addItem() {
@@ -83,7 +75,7 @@ export default function TemplateEditorScreen({ navigation, route: { params = {} 
       { label: "Add item", icon: "add", onPress: addItem },
       { label: "Paste a list", icon: "list-outline", onPress: () => setIsPasting(true) },
       template && { label: "Duplicate template", icon: "copy-outline", onPress: openCopy },
-      template && { label: "Delete template", icon: "trash-outline", isDestructive: true, onPress: handleDelete },
+      template && { label: "Delete template", icon: "trash-outline", isDestructive: true, onPress: confirmDelete },
     ];
     showMenu({ title: "Template", options: options.filter(Boolean) });
   }
@@ -115,7 +107,7 @@ export default function TemplateEditorScreen({ navigation, route: { params = {} 
 
   return (
     <Screen
-      title={template ? "Edit Template" : "New Template"}
+      title={params.templateId ? "Edit Template" : "New Template"}
       hasCancel
       actions={[{ icon: "ellipsis-horizontal", label: "More options", onPress: openMenu }]}
     >

@@ -1,7 +1,7 @@
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
-import useRunWithRetry from "../../../context/useRunWithRetry";
 import { formatCount } from "../../../domain/text";
+import useDeleteAndLeave from "../photos/useDeleteAndLeave";
 
 function describeDeletion(studentCount) {
   if (studentCount === 0) return "No student uses this template. This cannot be undone.";
@@ -11,11 +11,20 @@ function describeDeletion(studentCount) {
   );
 }
 
-/** Returns the editor's { saveDraft, deleteTemplate }. template is null for a draft that was never saved. */
+/** Returns the editor's { saveDraft, confirmDelete, isLeaving }. template is null for a draft that was never saved. */
 export default function useTemplateActions({ template, studentCount, initialDraft }) {
   const { templates } = useServices();
-  const { confirmAction, showSnackbar } = useFeedback();
-  const runWithRetry = useRunWithRetry();
+  const { showSnackbar } = useFeedback();
+  const { confirmDelete, isLeaving } = useDeleteAndLeave({
+    confirmation: {
+      title: `Delete ${initialDraft.name}?`,
+      message: describeDeletion(studentCount),
+      confirmLabel: "Delete template",
+      isDestructive: true,
+    },
+    onDelete: () => templates.deleteTemplate(template.id),
+    successMessage: "Template deleted",
+  });
 
   async function saveDraft(draft) {
     if (!template) {
@@ -29,18 +38,5 @@ export default function useTemplateActions({ template, studentCount, initialDraf
     showSnackbar({ message: `Saved as version ${version}. ${effect}` });
   }
 
-  /** Resolves with whether the template was deleted. */
-  async function deleteTemplate() {
-    const isConfirmed = await confirmAction({
-      title: `Delete ${template.name}?`,
-      message: describeDeletion(studentCount),
-      confirmLabel: "Delete template",
-      isDestructive: true,
-    });
-    const isDeleted = isConfirmed && (await runWithRetry(() => templates.deleteTemplate(template.id)));
-    if (isDeleted) showSnackbar({ message: "Template deleted" });
-    return isDeleted;
-  }
-
-  return { saveDraft, deleteTemplate };
+  return { saveDraft, confirmDelete, isLeaving };
 }
