@@ -1,8 +1,22 @@
-import { indexItemProgress, listIncompleteItemsThrough } from "../domain/checklist/progress";
+import {
+  indexItemProgress,
+  isTransferred,
+  listIncompleteItemsThrough,
+  omitTransferredProgress,
+  serializeProgressValues,
+} from "../domain/checklist/progress";
 import { listTransfers, mergeProgress } from "../domain/checklist/reassignment";
 import { AppError } from "../domain/errors";
 import { getItemProgressId } from "../domain/records/schemas/itemProgress";
 import { listGateEvents, listGateItems } from "../domain/stageGates";
+
+function toSnapshots({ title, category, reference = null }) {
+  return { titleSnapshot: title, categorySnapshot: category, referenceSnapshot: reference };
+}
+
+function hasStaleSnapshots(progress, templateItem) {
+  return Object.entries(toSnapshots(templateItem)).some(([fieldName, value]) => progress[fieldName] !== value);
+}
 
 /** Applies changes to the student's progress on templateItem, creating the record if needed, and renews its snapshots. */
 export function saveItemProgress(transaction, studentId, templateItem, changes) {
@@ -10,9 +24,7 @@ export function saveItemProgress(transaction, studentId, templateItem, changes) 
     id: getItemProgressId(studentId, templateItem.id),
     studentId,
     templateItemId: templateItem.id,
-    titleSnapshot: templateItem.title,
-    categorySnapshot: templateItem.category,
-    referenceSnapshot: templateItem.reference ?? null,
+    ...toSnapshots(templateItem),
     ...changes,
   });
 }
@@ -35,19 +47,33 @@ function assignTemplate(transaction, store, studentId, templateId) {
 
   // Later matches use the snapshots, and an item may have been renamed since it was marked.
   for (const item of previousTemplate?.items ?? []) {
-    if (progressByItemId.has(item.id)) saveItemProgress(transaction, studentId, item, {});
+    const progress = progressByItemId.get(item.id);
+    if (progress && hasStaleSnapshots(progress, item)) saveItemProgress(transaction, studentId, item, {});
   }
+  // On a return to a template, the items that gave their values away start empty.
+  for (const item of nextTemplate?.items ?? []) {
+    const progress = progressByItemId.get(item.id);
+    if (!progress?.transferredValues) continue;
+    const changes = isTransferred(progress) ? { complete: false, note: "" } : {};
+    saveItemProgress(transaction, studentId, item, { ...changes, transferredValues: null });
+  }
+  transferProgress(transaction, studentRecords, previousTemplate, nextTemplate);
+  transaction.update("student", studentRecords.student, { templateId });
+}
+
+function transferProgress(transaction, studentRecords, previousTemplate, nextTemplate) {
+  const studentId = studentRecords.student.id;
+  const progressByItemId = indexItemProgress(omitTransferredProgress(studentRecords.itemProgress));
   for (const { sourceItem, targetItem } of listTransfers(studentRecords, previousTemplate, nextTemplate)) {
-    const changes = mergeProgress(progressByItemId.get(sourceItem.id), progressByItemId.get(targetItem.id));
-    saveItemProgress(transaction, studentId, targetItem, changes);
-    saveItemProgress(transaction, studentId, sourceItem, { complete: false, note: "" });
+    const source = progressByItemId.get(sourceItem.id);
+    saveItemProgress(transaction, studentId, targetItem, mergeProgress(source, progressByItemId.get(targetItem.id)));
+    if (source) transaction.update("itemProgress", source, { transferredValues: serializeProgressValues(source) });
     if (!targetItem.stageGate) continue;
     const stage = listGateItems(nextTemplate).indexOf(targetItem) + 1;
     for (const event of listGateEvents(studentRecords.events, sourceItem.id)) {
       transaction.update("event", event, { gateItemId: targetItem.id, stage });
     }
   }
-  transaction.update("student", studentRecords.student, { templateId });
 }
 
 /**

@@ -1,10 +1,10 @@
 import { compareStrings } from "../text";
-import { isCompleteOrAnnotated } from "./progress";
+import { isCompleteOrAnnotated, omitTransferredProgress } from "./progress";
 
 /** Returns the completed or annotated progress whose item is not in template, oldest first. template may be null. */
 export function listEarlierTraining(studentRecords, template) {
   const itemIds = new Set(template?.items.map((item) => item.id));
-  return studentRecords.itemProgress
+  return omitTransferredProgress(studentRecords.itemProgress)
     .filter((progress) => isCompleteOrAnnotated(progress) && !itemIds.has(progress.templateItemId))
     .sort(compareByCompletion);
 }

@@ -7,6 +7,22 @@ export const indexItemProgress = memoizeByObject((itemProgress) => {
   return progressByItemId;
 });
 
+export function serializeProgressValues({ complete, completedAt, note }) {
+  return JSON.stringify([complete, completedAt, note]);
+}
+
+/**
+ * Returns whether the values of progress now belong to a matching item. The source of a transfer is marked instead of
+ * cleared, so an edit made to it on an offline device is not overwritten, and shows as earlier training.
+ */
+export function isTransferred(progress) {
+  return progress.transferredValues !== null && progress.transferredValues === serializeProgressValues(progress);
+}
+
+export function omitTransferredProgress(itemProgress) {
+  return itemProgress.filter((progress) => !isTransferred(progress));
+}
+
 /** progress is undefined for an untouched item. */
 export function isCompleteOrAnnotated(progress) {
   return progress !== undefined && (progress.complete || progress.note !== "");

@@ -1,20 +1,20 @@
 import { findGatePass } from "../stageGates";
 import { listEarlierTraining } from "./earlierTraining";
 import { matchItems } from "./matching";
-import { indexItemProgress, isCompleteOrAnnotated } from "./progress";
+import { indexItemProgress, isCompleteOrAnnotated, omitTransferredProgress } from "./progress";
 
 /**
  * Returns [{ sourceItem, targetItem }] for the progress and stage checks that move when nextTemplate replaces
- * previousTemplate. Either template may be null. They move instead of being copied, so each fact has one record, and a
+ * previousTemplate. Either template may be null. They move instead of being copied, so each fact counts once, and a
  * return to an earlier template brings the corrections made since.
  *
  * The items of previousTemplate match first. Earlier training then matches, by its snapshots, the items left empty.
  */
 export function listTransfers(studentRecords, previousTemplate, nextTemplate) {
   if (!nextTemplate || nextTemplate.id === previousTemplate?.id) return [];
-  const { itemProgress, events } = studentRecords;
+  const itemProgress = omitTransferredProgress(studentRecords.itemProgress);
   const progressByItemId = indexItemProgress(itemProgress);
-  const checkedGateIds = new Set(events.map((event) => event.gateItemId));
+  const checkedGateIds = new Set(studentRecords.events.map((event) => event.gateItemId));
   const hasRecords = (item) => isCompleteOrAnnotated(progressByItemId.get(item.id)) || checkedGateIds.has(item.id);
 
   const previousItems = previousTemplate?.items ?? [];
@@ -43,7 +43,7 @@ export function previewReassignment(studentRecords, previousTemplate, nextTempla
   const transfers = listTransfers(studentRecords, previousTemplate, nextTemplate);
   const sourceIdsByTargetId = new Map(transfers.map(({ sourceItem, targetItem }) => [targetItem.id, sourceItem.id]));
   const sourceIds = new Set(sourceIdsByTargetId.values());
-  const progressByItemId = indexItemProgress(studentRecords.itemProgress);
+  const progressByItemId = indexItemProgress(omitTransferredProgress(studentRecords.itemProgress));
   const isComplete = (itemId) => progressByItemId.get(itemId)?.complete;
 
   const nextItems = nextTemplate?.items ?? [];

@@ -110,19 +110,22 @@ test("updateItemProgress saves a note without completing the item", async () => 
   expect(getProgress(firstItem)).toMatchObject({ complete: false, note: "More right rudder" });
 });
 
-test("an item marked on an offline device during a reassignment is kept as earlier training", async () => {
-  const seed = { templates: [template], students: [buildStudent({ templateId: template.id })] };
-  const { services: online } = await createTestServices({ seed });
+test.each([
+  ["completion", secondItem, { complete: true, completedAt: TODAY }],
+  ["corrected date", firstItem, { completedAt: "2027-01-20" }],
+  ["edited note", firstItem, { note: "Much better" }],
+])("a %s from an offline device survives a later reassignment", async (_description, item, changes) => {
+  const copy = buildTemplate({ id: "copy" });
+  const itemProgress = [buildItemProgress(firstItem, { note: "Needs work" })];
+  const seed = { templates: [template, copy], students: [buildStudent({ templateId: template.id })], itemProgress };
+  const { adapters, services: online } = await createTestServices({ seed });
   const { services: offline } = await createTestServices();
   await offline.store.mergeRemoteRecords(online.store.listDirtyRecords());
-  await offline.checklist.setItemComplete(STUDENT_ID, firstItem.id, true);
-  await online.checklist.assignTemplate(STUDENT_ID, "instrument");
+  await offline.checklist.updateItemProgress(STUDENT_ID, item.id, changes);
+  adapters.clock.advanceTime(60_000);
+  await online.checklist.assignTemplate(STUDENT_ID, copy.id);
 
   await online.store.mergeRemoteRecords(offline.store.listDirtyRecords());
 
-  const earlierTraining = listEarlierTraining(
-    online.store.getStudentRecords(STUDENT_ID),
-    online.store.getTemplate("instrument"),
-  );
-  expect(earlierTraining).toMatchObject([{ titleSnapshot: "Item 1", completedAt: TODAY }]);
+  expect(listEarlierTraining(online.store.getStudentRecords(STUDENT_ID), copy)).toMatchObject([changes]);
 });

@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { BUILT_IN_TEMPLATES_BY_ID } from "../../constants/templates";
 import { calculateCompletion } from "../../domain/checklist/completion";
 import { listEarlierTraining } from "../../domain/checklist/earlierTraining";
-import { indexItemProgress } from "../../domain/checklist/progress";
+import { indexItemProgress, omitTransferredProgress } from "../../domain/checklist/progress";
 import { previewReassignment } from "../../domain/checklist/reassignment";
 import { getCurrentStage } from "../../domain/stageGates";
 import { getAssignment } from "../../services/checklist";
@@ -219,7 +219,9 @@ describe("any sequence of reassignments", () => {
 
       for (const template of templates) await assignTemplate(template);
 
-      expect(listNotes(store.getStudentRecords(STUDENT_ID).itemProgress)).toEqual(listNotes(itemProgress));
+      expect(listNotes(omitTransferredProgress(store.getStudentRecords(STUDENT_ID).itemProgress))).toEqual(
+        listNotes(itemProgress),
+      );
     }));
 
   test("has the outcome that its preview states", () =>

@@ -15,4 +15,6 @@ export const ITEM_PROGRESS_FIELDS = {
   // Meaningful only while complete is true. Marking incomplete keeps it, so a completion that wins a merge has a date.
   completedAt: OPTIONAL_DATE,
   note: TEXT,
+  // The values that a reassignment moved to a matching item, from serializeProgressValues.
+  transferredValues: OPTIONAL_TEXT,
 };
