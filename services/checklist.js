@@ -50,7 +50,7 @@ function assignTemplate(transaction, store, studentId, templateId) {
     const progress = progressByItemId.get(item.id);
     if (progress && hasStaleSnapshots(progress, item)) saveItemProgress(transaction, studentId, item, {});
   }
-  // On a return to a template, the items that gave their values away start empty.
+  // On a return to a template, the items whose values were transferred start empty.
   for (const item of nextTemplate?.items ?? []) {
     const progress = progressByItemId.get(item.id);
     if (!progress?.transferredValues) continue;

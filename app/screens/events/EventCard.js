@@ -5,13 +5,13 @@ import Card from "../../../components/Card";
 import Icon from "../../../components/Icon";
 import StatusChip from "../../../components/StatusChip";
 import Touchable from "../../../components/Touchable";
-import { EVENT_RESULT_LABELS } from "../../../constants/labels";
 import { RATINGS_BY_ID } from "../../../constants/ratings";
 import { SPACING } from "../../../constants/theme";
 import { useServices } from "../../../context/ServicesContext";
 import useToday from "../../../context/useToday";
 import { formatDate, formatTime, toLocalInstant } from "../../../domain/dates";
 import { getDisplayDate, getEventTitle } from "../../../domain/events";
+import { getResultChip } from "../../../domain/instructorRecord/chips";
 import { isPassedKnowledgeTest } from "../../../domain/status/knowledgeTestStatus";
 import { joinDetails } from "../../../domain/text";
 import CheckridePrerequisites from "../expiry/CheckridePrerequisites";
@@ -19,24 +19,20 @@ import RetestDeadline from "../expiry/RetestDeadline";
 import EventDateTile from "./EventDateTile";
 import KnowledgeTestValidity from "./KnowledgeTestValidity";
 
-const RESULT_STYLES = {
-  pass: { tone: "success", icon: "checkmark-circle" },
-  fail: { tone: "error", icon: "close-circle" },
-  discontinued: { tone: "warning", icon: "pause-circle" },
-};
 const NEEDS_RESULT_CHIP = { tone: "warning", icon: "help-circle", label: "Add result" };
 
 /** Returns StatusChip props, or null for an event that is still to come. */
-function getResultChip({ result, score, at }, now) {
+function getEventChip({ result, score, at }, now) {
   if (result === "pending") return at <= now.toISOString() ? NEEDS_RESULT_CHIP : null;
-  return { ...RESULT_STYLES[result], label: joinDetails(EVENT_RESULT_LABELS[result], score !== null && `${score}%`) };
+  const chip = getResultChip(result);
+  return { ...chip, label: joinDetails(chip.label, score !== null && `${score}%`) };
 }
 
 export default function EventCard({ studentRecords, event, onPress }) {
   const { calendar } = useServices();
   const today = useToday();
   const date = getDisplayDate(event);
-  const chip = getResultChip(event, calendar.getNow());
+  const chip = getEventChip(event, calendar.getNow());
   // The tile has no year, so the text gives it when it is not the current one.
   const dayText = date.slice(0, 4) === today.slice(0, 4) ? format(toLocalInstant(date), "EEE") : `${formatDate(date)},`;
   return (
