@@ -8,6 +8,7 @@ const NATIVE_ESM_PACKAGES = [
   "expo",
   "@shopify/flash-list",
   "standard-navigation",
+  "@?firebase",
 ];
 
 const nodeProject = {
@@ -20,6 +21,7 @@ const nativeProject = {
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setUpNativeTests.js"],
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`/node_modules/(?!${NATIVE_ESM_PACKAGES.join("|")})`],
   moduleNameMapper: { "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src/index.tsx" },
 };
@@ -36,6 +38,13 @@ module.exports = {
       ...nativeProject,
       displayName: "native",
       testMatch: ["<rootDir>/test/{acceptance,adapters,app,components}/**/*.test.js"],
+      testPathIgnorePatterns: ["\\.android\\.test\\.js$"],
+    },
+    {
+      ...nativeProject,
+      displayName: "android",
+      preset: "jest-expo/android",
+      testMatch: ["<rootDir>/test/**/{*.android,productionEntry}.test.js"],
     },
     { ...nodeProject, displayName: "emulator", testMatch: ["<rootDir>/test/emulator/**/*.test.js"] },
     {
