@@ -6,6 +6,7 @@ import { listInstructorReminders, listStudentReminders } from "../domain/reminde
 import { createEmitter } from "./emitter";
 import { createNotificationScheduler } from "./notificationScheduler";
 import { createSerialQueue } from "./serialQueue";
+import { yieldToEventLoop } from "./yieldToEventLoop";
 
 const PERMISSION_ASKED_PREFERENCE = "hasAskedForNotifications";
 /** Keeps the update out of the frames that draw the edit. */
@@ -35,7 +36,7 @@ export function createReminderService({ adapters: { appState, notifications }, s
     for (const studentRecords of store.listStudentRecords()) {
       // Android suspends timers in the background, where there is no frame to protect.
       if (performance.now() - batchStartMs > MAX_BLOCKING_MS && appState.isActive()) {
-        await new Promise((resolve) => setTimeout(resolve));
+        await yieldToEventLoop();
         batchStartMs = performance.now();
       }
       reminders.push(...listStudentReminders(studentRecords, instructor.reminderLeadDays, today));
