@@ -5,7 +5,7 @@ function createWordSet(text) {
 }
 
 export const TITLES = createWordSet(`
-  mr mrs ms mx miss mister dr doctor prof professor rev reverend fr father pastor rabbi sir dame
+  mr mrs ms mx miss mister dr doctor prof professor rev reverend fr father rabbi sir
   sra srta dra herr frau mme mlle coach officer cadet
   capt cpt captain lt ltc ltcol ltjg lieutenant colonel cdr cmdr lcdr commander admiral ensign
   sgt ssgt tsgt msgt ssg sfc sergeant cpl corporal pvt pfc spc airman
@@ -13,7 +13,7 @@ export const TITLES = createWordSet(`
 
 /** Titles that are also given names or initials. */
 export const AMBIGUOUS_TITLES = createWordSet(`
-  major maj general gen col adm ens chief judge hon doc med imam ing sr student
+  major maj general gen col adm ens chief judge hon doc med imam pastor dame ing sr student
 `);
 
 export const GENERATIONAL_SUFFIXES = createWordSet("jr jnr sr snr ii iii iv 2nd 3rd 4th");
@@ -24,8 +24,15 @@ export const CREDENTIALS = createWordSet(`
   cfi cfii atp dpe ppl cpl ifr vfr asel amel a&p
 `);
 
+/** Words that instructors add to a contact's name to say who it is. */
+export const NOTE_WORDS = createWordSet(`
+  student pilot instructor flight flying discovery intro review lesson lessons checkride bfr ipc
+  instrument commercial tailwheel multi cessna cirrus skyhawk bonanza cell mobile iphone phone number
+  mondays tuesdays wednesdays thursdays fridays saturdays sundays weekends
+`);
+
 /** Trailing words that can also be a surname or initials. */
-export const AMBIGUOUS_SUFFIXES = createWordSet("md jd rn ret student pilot instructor flight flying private");
+export const AMBIGUOUS_SUFFIXES = createWordSet("md jd rn ret private work home new old");
 
 /** Credentials only in uppercase or with periods, because Do, Ma and Mei are common names. */
 export const UPPERCASE_CREDENTIALS = createWordSet("do ma ms ba bs pe mei");
@@ -39,10 +46,20 @@ export const SURNAME_PARTICLES = createWordSet(`
 /** Words that join two surnames, as in Ortega y Gasset. Matched in lowercase only, because "E" is an initial. */
 export const SURNAME_CONJUNCTIONS = createWordSet("y e i");
 
+/** Frequent first halves of a double surname, as in García López. None is a common middle name. */
+export const SPANISH_SURNAMES = createWordSet(`
+  garcia rodriguez martinez hernandez lopez gonzalez perez sanchez ramirez torres flores rivera gomez diaz morales
+  ortiz gutierrez chavez ramos ruiz alvarez mendoza vasquez vazquez castillo jimenez moreno romero herrera medina
+  aguilar vargas guzman fernandez mendez munoz rojas soto contreras dominguez suarez navarro castro
+`);
+
+/** Portuguese words for son, grandson and nephew, which are part of the surname. */
+export const SURNAME_ENDINGS = createWordSet("filho neto sobrinho");
+
 /** A display name that ends in one of these is an organization. */
 export const ORGANIZATION_WORDS = createWordSet(`
   llc inc ltd corp corporation company gmbh aviation aero airways airlines airport aircraft avionics
-  academy school college university club center centre services maintenance insurance fbo fsdo
+  academy school college university club center centre services maintenance insurance training fbo fsdo
 `);
 
 /** Chinese, Korean and Japanese surnames that the character count of a name would split wrongly. */

@@ -1,6 +1,7 @@
 import { getFullName } from "./studentName";
 import { cleanName } from "./students/cleanName";
 import { isSameEmail, isValidEmail, normalizeEmail } from "./students/email";
+import { removeNoteWords } from "./students/nameNotes";
 import { isSamePhone, isValidPhone, normalizePhone } from "./students/phone";
 import { EMPTY_NAME, findGenerationalSuffix, splitName } from "./students/splitName";
 import { normalizeLine } from "./text";
@@ -9,6 +10,9 @@ const IOS_LABEL_WRAPPER = /^_\$!<(.*)>!\$_$/;
 // iOS localizes labels, so these include the usual translations.
 const MOBILE_LABEL = /mobi|m[oó]vil|cell|celular|iphone|handy|portable|携帯|手机|手機|휴대|мобил/i;
 const NON_VOICE_LABEL = /fax|pager|télécop|传真|傳真|ファ[ッ]?クス|팩스|факс/i;
+/** A custom label for an entry that is outdated or belongs to someone else. */
+const SECONDARY_LABEL = /\b(?:old|mom|mum|dad|mother|father|parents?|wife|husband|spouse|emergency|assistant)\b/i;
+const EMAIL_SEPARATOR = /(?<=@\S+\.\w+)\s*[,;/\s]\s*(?=\S+@)/;
 const PHONE_IN_TEXT = /\+?\(?\d(?:[ ().-]{0,2}\d){6,}/;
 const DATE_IN_TEXT = /\b(?:\d{4}-\d\d-\d\d|\d\d?[.-]\d\d?[.-]\d{4})(?![\d.-])/;
 
@@ -33,14 +37,14 @@ export function parseContact(contact) {
 }
 
 function parseName(contact) {
-  if (hasNoteInLastName(contact)) return splitName(cleanName(getFullName(contact)));
+  if (isSplitAtWrongWord(contact)) return splitName(cleanName(getFullName(contact)));
 
   const [firstName, middleName, lastName] = [contact.firstName, contact.middleName, contact.lastName].map(cleanName);
-  if (lastName)
-    return { firstName, middleName, lastName, nameSuffix: findGenerationalSuffix(contact.nameSuffix ?? "") };
+  const nameSuffix = findGenerationalSuffix(contact.nameSuffix ?? "");
+  if (lastName) return removeNoteFields({ firstName, middleName, lastName, nameSuffix });
   if (firstName) {
     const name = splitName(firstName);
-    return { ...name, middleName: middleName || name.middleName };
+    return { ...name, middleName: middleName || name.middleName, nameSuffix: nameSuffix || name.nameSuffix };
   }
 
   const displayName = cleanName(contact.name || contact.nickname);
@@ -48,13 +52,25 @@ function parseName(contact) {
   return isCompany ? EMPTY_NAME : splitName(displayName);
 }
 
-/** Android splits a typed name at its spaces, so a trailing emoji or note ends up in lastName. */
-function hasNoteInLastName({ firstName, middleName, lastName }) {
+/** Keeps the fields of a structured name, unless a title or a note such as "PPL" occupies the first or the last. */
+function removeNoteFields(name) {
+  const fullName = removeNoteWords(getFullName(name));
+  const givenNames = getFullName({ ...name, lastName: "" });
+  const nameSuffix = findGenerationalSuffix(name.lastName) ? "" : name.nameSuffix;
+  if (!givenNames) return { ...name, nameSuffix };
+  if (!fullName.startsWith(`${givenNames} `)) return { ...splitName(fullName), ...(nameSuffix && { nameSuffix }) };
+  return { ...name, nameSuffix, lastName: fullName.slice(givenNames.length + 1) };
+}
+
+/** Android splits a typed name at its spaces, so an emoji, a note or a suffix can fill firstName or lastName. */
+function isSplitAtWrongWord({ firstName, middleName, lastName }) {
   if (!firstName || !lastName) return false;
   const givenNames = getFullName({ firstName, middleName });
   const isInsideBrackets = /[([][^)\]]*$/.test(givenNames) && /[)\]]/.test(lastName);
   const isAfterSeparator = /\S \S+ [-–—|]$/.test(givenNames);
-  return isInsideBrackets || isAfterSeparator || cleanName(lastName) === "";
+  const isSuffixOnly = givenNames.includes(" ") && findGenerationalSuffix(lastName) === lastName;
+  const isAfterEmoji = cleanName(firstName) === "" && cleanName(getFullName({ middleName, lastName })).includes(" ");
+  return isInsideBrackets || isAfterSeparator || isSuffixOnly || isAfterEmoji || cleanName(lastName) === "";
 }
 
 function findEmailInText(text) {
@@ -67,7 +83,8 @@ function findPhoneInText(text) {
 
 function listEmailOptions({ emails }) {
   const entries = (emails ?? [])
-    .map((entry) => ({ ...entry, label: formatLabel(entry.label), value: normalizeEmail(entry.email ?? "") }))
+    .flatMap((entry) => (entry.email ?? "").split(EMAIL_SEPARATOR).map((email) => ({ ...entry, email })))
+    .map((entry) => ({ ...entry, label: formatLabel(entry.label), value: normalizeEmail(entry.email) }))
     .filter((entry) => isValidEmail(entry.value));
   return createOptions([...entries.filter((entry) => entry.isPrimary), ...entries], isSameEmail);
 }
@@ -85,8 +102,10 @@ function listPhoneOptions({ phoneNumbers }) {
   return createOptions([...primaryEntries, ...mobileEntries, ...entries], isSamePhone);
 }
 
-/** Keeps the first of rankedEntries for each value, and numbers repeated labels: "Work", "Work 2". */
-function createOptions(rankedEntries, isSameValue) {
+/** Keeps the first entry for each value, puts secondary ones last, and numbers repeated labels: "Work", "Work 2". */
+function createOptions(preferredEntries, isSameValue) {
+  const isPreferred = ({ isPrimary, label }) => isPrimary || !SECONDARY_LABEL.test(label);
+  const rankedEntries = [...preferredEntries.filter(isPreferred), ...preferredEntries];
   const entries = rankedEntries.filter(
     (entry, index) => rankedEntries.findIndex((other) => isSameValue(other.value, entry.value)) === index,
   );

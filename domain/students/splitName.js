@@ -1,19 +1,21 @@
 import {
   AMBIGUOUS_SUFFIXES,
   AMBIGUOUS_TITLES,
-  CREDENTIALS,
   GENERATIONAL_SUFFIXES,
   MULTI_CHARACTER_SURNAMES,
   ORGANIZATION_WORDS,
+  SPANISH_SURNAMES,
   SURNAME_CONJUNCTIONS,
+  SURNAME_ENDINGS,
   SURNAME_PARTICLES,
   TITLES,
   UPPERCASE_CREDENTIALS,
   VIETNAMESE_MIDDLE_NAMES,
   VIETNAMESE_SURNAMES,
 } from "../../constants/nameWords";
-import { foldText } from "../text";
 import { hasLetter } from "./cleanName";
+import { joinCompoundNames } from "./nameCompounds";
+import { isCredential, isListed, removeNoteWords } from "./nameNotes";
 
 export const EMPTY_NAME = { firstName: "", middleName: "", lastName: "", nameSuffix: "" };
 
@@ -21,14 +23,15 @@ export const EMPTY_NAME = { firstName: "", middleName: "", lastName: "", nameSuf
 const CJK_NAME = /^[\p{sc=Han}\p{sc=Hangul}][\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana}ー ]*$/u;
 const CJK_HONORIFIC = /(?<=.) ?(?:さん|くん|ちゃん|様|先生|女士|小姐|님|씨)$/;
 const COUPLE_WITH_ONE_SURNAME = /^(\S+) (?:&|\+|and) \S+ /;
-/** A second person, or a note such as "from the airport". */
-const TRAILING_PHRASE = / (?:&|\+|and|from|at) .*/;
+/** A second person, or a note such as "from the airport" or "Jake's dad". */
+const TRAILING_PHRASE =
+  / (?:&|\+|and|from|at|with|w\/|c\/o) .*| \S+['’]s (?:[Dd]ad|[Mm]om|[Ss]on|[Dd]aughter|[Ww]ife|[Hh]usband|[Ff]riend)$/;
 
 /** Splits a display name that cleanName has cleaned into the fields of EMPTY_NAME. An organization has no name. */
 export function splitName(displayName) {
   if (CJK_NAME.test(displayName)) return { ...EMPTY_NAME, ...splitCjkName(displayName.replace(CJK_HONORIFIC, "")) };
 
-  const tokens = tokenizeName(extractPersonName(displayName));
+  const tokens = tokenizeName(removeNoteWords(extractPersonName(displayName)));
   const suffixIndex = tokens.findIndex((token, index) => index > 0 && isGenerationalSuffix(token));
   const nameTokens = removeAmbiguousSuffixes(
     tokens.filter((token, index) => index !== suffixIndex && !isCredential(token) && !/\d/.test(token)),
@@ -50,25 +53,17 @@ function extractPersonName(displayName) {
   return text.match(/^([^,]+), [^\s,]+ /)?.[1] ?? "";
 }
 
-function isListed(wordSet, word = "") {
-  return wordSet.has(foldText(word).replaceAll(".", ""));
-}
-
-/** Also matches a joined form, such as "CFI/CFII" or "CFI-I". */
-function isCredential(word) {
-  return isListed(CREDENTIALS, word.split(/[/-]/)[0]);
-}
-
 /** "J.R." is a pair of initials. */
 function isGenerationalSuffix(word) {
   return isListed(GENERATIONAL_SUFFIXES, word) && !/\../.test(word);
 }
 
-/** Returns the words and commas of text. "Dr.Smith" is two words, and "J.R." and "Ph.D." are one each. */
+/** Returns the words and commas of text. "Dr.Smith" and "jake.moore" are two words, and "J.R." and "Ph.D." are one each. */
 function tokenizeName(text) {
   return text
     .replace(/[,，、،]/g, " , ")
     .replace(/(?<=\p{Ll}{2})\d+(?!\S)/gu, "")
+    .replace(/^(\p{Ll}{3,})\.(?=\p{Ll}+$)/u, "$1 ")
     .replace(/(\p{L}{2}\.)(?=\p{L}{2})/gu, "$1 ")
     .split(/[\s_・]+|(?<=\p{sc=Han})·/u)
     .filter((token) => token === "," || hasLetter(token));
@@ -111,7 +106,10 @@ function joinNameWords([firstName = "", ...middleWords], surnameWords) {
 }
 
 function splitSurnameFirst(surnameWords, givenWords) {
-  return joinNameWords(removeTitles(givenWords), surnameWords.length > 1 ? removeTitles(surnameWords) : surnameWords);
+  return joinNameWords(
+    joinCompoundNames(removeTitles(givenWords)),
+    surnameWords.length > 1 ? removeTitles(surnameWords) : surnameWords,
+  );
 }
 
 function splitGivenNameFirst(titledWords) {
@@ -119,8 +117,11 @@ function splitGivenNameFirst(titledWords) {
   if (words.length <= 1) return words === titledWords ? joinNameWords(words, []) : joinNameWords([], words);
   if (isVietnameseOrder(words)) return joinNameWords([words.at(-1), ...words.slice(1, -1)], [words[0]]);
 
-  const surnameIndex = words.findIndex((_, index) => isSurnameStart(words, index));
-  return joinNameWords(words.slice(0, surnameIndex), words.slice(surnameIndex));
+  // Two words are a first and a last name even when they could be one compound, as in "Abdul Khan".
+  const names = words.length === 2 ? words : joinCompoundNames(words);
+  if (names.length === 1) return joinNameWords(names, []);
+  const surnameIndex = names.findIndex((_, index) => isSurnameStart(names, index));
+  return joinNameWords(names.slice(0, surnameIndex), names.slice(surnameIndex));
 }
 
 function isVietnameseOrder(words) {
@@ -134,7 +135,9 @@ function isSurnameStart(words, index) {
   const isCaseMeaningful = !isLowercase(words.at(-1));
   // "de la Cruz" is a surname alone, but "Van Morrison" and "al smith" start with a given name.
   if (index === 0) return isParticle && isLowercase(words[0]) && isCaseMeaningful;
-  return isParticle || (isCaseMeaningful && SURNAME_CONJUNCTIONS.has(words[index + 1]));
+  const isDoubleSurname =
+    index === words.length - 2 && (isListed(SPANISH_SURNAMES, words[index]) || isListed(SURNAME_ENDINGS, words.at(-1)));
+  return isParticle || isDoubleSurname || (isCaseMeaningful && SURNAME_CONJUNCTIONS.has(words[index + 1]));
 }
 
 function splitCjkName(name) {

@@ -74,6 +74,38 @@ const DISPLAY_NAME_CASES = {
     ["José Ortega y Gasset", "José||Ortega y Gasset"],
     ["de la Cruz", "||de la Cruz"],
   ],
+  compounds: [
+    ["Abdul Rahman Khan", "Abdul Rahman||Khan"],
+    ["Abd al-Rahman Saleh", "Abd al-Rahman||Saleh"],
+    ["Khan, Abdul Rahman", "Abdul Rahman||Khan"],
+    ["Omar Abdul Aziz", "Omar||Abdul Aziz"],
+    ["Mohamed Abd El Fattah", "Mohamed||Abd El Fattah"],
+    ["Nour El Din Hassan", "Nour El Din||Hassan"],
+    ["Abu Bakr Siddiqui", "Abu Bakr||Siddiqui"],
+    ["عبد الله الحربي", "عبد الله||الحربي"],
+    ["Abdul Khan", "Abdul||Khan"],
+    ["Paula Abdul", "Paula||Abdul"],
+    ["María del Carmen Ruiz", "María del Carmen||Ruiz"],
+    ["Juan Carlos García López", "Juan|Carlos|García López"],
+    ["Pedro Alves Neto", "Pedro||Alves Neto"],
+    ["Sean O' Brien", "Sean||O' Brien"],
+  ],
+  "unbracketed notes": [
+    ["Jake Moore Discovery Flight", "Jake||Moore"],
+    ["Jake Moore Cirrus SR22", "Jake||Moore"],
+    ["Jake Moore KDVT", "Jake||Moore"],
+    ["Jake Moore new number", "Jake||Moore"],
+    ["Jake Moore/PPL", "Jake||Moore"],
+    ["Jake Moore, Tuesdays", "Jake||Moore"],
+    ["Jake Moore #student", "Jake||Moore"],
+    ["Student Pilot Jake Moore", "Jake||Moore"],
+    ["AAA Jake Moore", "Jake||Moore"],
+    ["Tom Moore Jake's Dad", "Tom||Moore"],
+    ["Jake Student Pilot", "Jake||"],
+    ["Ali Raza KHAN", "Ali|Raza|KHAN"],
+    ["Clyde Cessna", "Clyde||Cessna"],
+    ["Clyde V. Cessna", "Clyde|V.|Cessna"],
+  ],
   "nicknames and notes": [
     ['Pete "Maverick" Mitchell', "Pete||Mitchell"],
     ["Pete “The Mav” Mitchell", "Pete||Mitchell"],
@@ -143,6 +175,8 @@ test.each([
   [{ firstName: "Maya", middleName: "T." }, "Maya|T.|"],
   [{ lastName: "García López" }, "||García López"],
   [{ firstName: "Maya", lastName: "Okafor", contactType: "company", company: "Skyways" }, "Maya||Okafor"],
+  [{ firstName: "Clyde", lastName: "Cessna" }, "Clyde||Cessna"],
+  [{ firstName: "John", middleName: "Paul", lastName: "New" }, "John|Paul|New"],
 ])("keeps the structured name %j", (contact, expected) => {
   expect(parseNameFields(contact)).toBe(expected);
 });
@@ -153,6 +187,14 @@ test.each([
   { firstName: "Maya Okafor", lastName: "(student)" },
   { firstName: "Maya Okafor", middleName: "(flight", lastName: "student)" },
   { firstName: "Maya Okafor", middleName: "-", lastName: "Tuesdays" },
+  { firstName: "Maya", lastName: "Okafor PPL" },
+  { firstName: "Maya", lastName: "Okafor, CFI" },
+  { firstName: "Maya", middleName: "Okafor", lastName: "N172SP" },
+  { firstName: "Maya Okafor", lastName: "Student" },
+  { firstName: "Maya Okafor", lastName: "Jr." },
+  { firstName: "Student", lastName: "Maya Okafor" },
+  { firstName: "Dr. Maya", lastName: "Okafor" },
+  { firstName: "✈️", lastName: "Maya Okafor" },
 ])("drops the decoration from the structured name %j", (contact) => {
   expect(parseNameFields(contact)).toBe("Maya||Okafor");
 });
@@ -170,6 +212,8 @@ test.each([
   [{ name: "Tom Varga, Jr., MD" }, "Jr."],
   [{ firstName: "Tom", lastName: "Varga", nameSuffix: "III, CFI" }, "III"],
   [{ firstName: "Tom", lastName: "Varga", nameSuffix: "PhD" }, ""],
+  [{ firstName: "Tom", lastName: "Varga Jr.", nameSuffix: "Jr." }, ""],
+  [{ firstName: "Tom Varga", nameSuffix: "Jr." }, "Jr."],
 ])("returns the generational suffix of %j", (contact, expected) => {
   expect(parseContact(contact).nameSuffix).toBe(expected);
 });

@@ -99,3 +99,16 @@ describe("email", () => {
     expect(parseContact({ name: "Maya Okafor <maya@example.com>" }).email).toBe("maya@example.com");
   });
 });
+
+test.each(["old mobile", "Mom cell"])("prefers the student's own number to one labeled %j", (label) => {
+  const phoneNumbers = [
+    { label, number: "555-010-9999" },
+    { label: "home", number: "555-010-1234" },
+  ];
+  expect(parseContact({ phoneNumbers }).phone).toBe("555-010-1234");
+});
+
+test("offers each of two addresses in one email field", () => {
+  const { emailOptions } = parseContact({ emails: [{ email: "maya@example.com, okafor@example.org" }] });
+  expect(emailOptions.map(({ value }) => value)).toEqual(["maya@example.com", "okafor@example.org"]);
+});
