@@ -52,6 +52,14 @@ export function createDocumentSchema(today) {
         return createError({
           message: `The exam works out to ${formatDate(lastDate)}. Use that date or an earlier one.`,
         });
+      })
+      .test("withinLongestPeriod", (expiresAt, { parent, createError }) => {
+        if (parent.type !== "medical" || !expiresAt || calculateMedicalExpiry(parent)) return true;
+        const lastDate = calculateMedicalExpiry({ examDate: parent.examDate ?? today, expiryBasis: "under40" });
+        return (
+          expiresAt <= lastDate ||
+          createError({ message: `This medical can’t run past ${formatDate(lastDate)}. Check the date.` })
+        );
       }),
     examDate: createPastDateSchema("The exam date can't be in the future."),
     courseDate: createPastDateSchema("The course date can't be in the future."),

@@ -58,6 +58,8 @@ describe("createDocumentSchema", () => {
     [{ courseDate: "2027-03-02", expiresAt: "2029-03-31" }, "The course date can't be in the future."],
     [{ examDate: "2027-01-12", expiresAt: "2027-01-11" }, "This date is before the exam date."],
     [{ ...CALCULATED_MEDICAL, expiresAt: "2032-02-01" }, "The exam works out to Jan 31, 2032."],
+    [{ expiresAt: "2032-04-01" }, "This medical can’t run past Mar 31, 2032."],
+    [{ examDate: "2025-01-12", expiresAt: "2030-02-01" }, "This medical can’t run past Jan 31, 2030."],
   ])("rejects %j", (changes, expectedMessage) => {
     expect(() => schema.validateSync({ ...EMPTY_MEDICAL, ...changes })).toThrow(expectedMessage);
   });
