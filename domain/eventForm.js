@@ -5,6 +5,7 @@ import { isValidDate, toLocalDate, toLocalInstant } from "./dates";
 import { getDisplayDate } from "./events";
 import { pickChangedValues } from "./forms";
 import { applyDefaults } from "./records/schema";
+import { findUnscheduledRetest } from "./retestDeadline";
 import { findCurrentGateStatus, listGateItems } from "./stageGates";
 import { normalizeLine } from "./text";
 
@@ -70,12 +71,14 @@ export function createEventFormSchema(today) {
   });
 }
 
-/** Returns the fields that a new event starts with: the next stage check, or else the checkride, at today's next hour. */
+/** Returns the fields of a new event at today's next hour: a due retest, else the next stage check, else the checkride. */
 export function createDefaultEvent(studentRecords, template, now) {
   const gateItemId = findCurrentGateStatus(studentRecords, template)?.gateItem.id ?? null;
-  const rating = template?.rating ?? null;
+  const retest = findUnscheduledRetest(studentRecords, toLocalDate(now));
+  const rating = retest?.attempt.rating ?? template?.rating ?? null;
+  const type = retest || (rating && !gateItemId) ? "checkride" : "stageCheck";
   const at = toLocalInstant(toLocalDate(now), Math.min(now.getHours() + 1, LAST_HOUR)).toISOString();
-  return applyDefaults("event", { type: rating && !gateItemId ? "checkride" : "stageCheck", gateItemId, rating, at });
+  return applyDefaults("event", { type, gateItemId, rating, at });
 }
 
 export function toEventFormValues(event) {

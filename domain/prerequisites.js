@@ -76,9 +76,11 @@ function getReviewRequirement({ rating, endorsements, knowledgeTests }) {
   };
 }
 
-function isIssuedAfter({ issuedAt, createdAt }, event) {
-  const eventDate = getEventDate(event);
-  return issuedAt > eventDate || (issuedAt === eventDate && createdAt > event.at);
+/** The time of day matters only when attempt was itself a retest, whose own endorsement can bear the same date. */
+function isIssuedAfter({ issuedAt, createdAt }, attempt, events) {
+  const attemptDate = getEventDate(attempt);
+  if (issuedAt !== attemptDate) return issuedAt > attemptDate;
+  return findPreviousAttempt(events, attempt)?.result !== "fail" || createdAt > attempt.at;
 }
 
 /** A discontinuance needs no new endorsement. The retest wording also serves knowledge tests, which do not count here. */
@@ -89,7 +91,7 @@ function getRetestRequirement({ studentRecords, checkride, rating, endorsements,
     (endorsement) =>
       endorsement.supersessionGroup === RETEST_CODE &&
       endorsement.values.testKind !== "knowledge" &&
-      isIssuedAfter(endorsement, previousAttempt),
+      isIssuedAfter(endorsement, previousAttempt, studentRecords.events),
   );
   const fix = createEndorsementFix(RETEST_CODE, rating, { testKind: "practical" });
   return { kind: "retest", label: "Retest endorsement", ...getEndorsementState(candidates, studentRecords, date), fix };

@@ -63,3 +63,13 @@ export function findRetestDeadline({ events }, event) {
     event.result === "pending" ? listAttempts(events, event.rating) : listCheckrides(events, event.rating);
   return successors.some((other) => compareEventsByTime(other, event) > 0) ? null : calculateDeadline(events, attempt);
 }
+
+/** Returns the earliest result of findRetestDeadline that has not passed and has no next attempt scheduled, or null. */
+export function findUnscheduledRetest(studentRecords, today) {
+  const [deadline = null] = studentRecords.events
+    .filter((event) => event.result !== "pending")
+    .flatMap((event) => findRetestDeadline(studentRecords, event) ?? [])
+    .filter(({ date }) => date >= today)
+    .sort((left, right) => compareStrings(left.date, right.date));
+  return deadline;
+}

@@ -4,7 +4,7 @@ import { countDaysBetween, formatShortDate, toLocalDate } from "./dates";
 import { findNextEvent, getEventDate, getEventTitle } from "./events";
 import { memoizeByObject } from "./memoize";
 import { findMissingPrerequisites } from "./prerequisites";
-import { findRetestDeadline } from "./retestDeadline";
+import { findRetestDeadline, findUnscheduledRetest } from "./retestDeadline";
 import { findNeededStageCheck, getCurrentStage } from "./stageGates";
 import { isAlert } from "./status/dateStatus";
 import { listExpiryItems } from "./status/expiryItems";
@@ -45,6 +45,7 @@ export const summarizeStudent = memoizeByObject((studentRecords, template, today
   const isArchived = student.status === "archived";
   const expiryAlerts = listExpiryItems(studentRecords, today).filter(isAlert);
   const neededStageCheck = isArchived ? null : findNeededStageCheck(studentRecords, template);
+  const unscheduledRetest = isArchived ? null : findUnscheduledRetest(studentRecords, today);
   const pendingEvents = isArchived ? [] : listPendingEvents(studentRecords, today);
   return {
     student,
@@ -54,8 +55,13 @@ export const summarizeStudent = memoizeByObject((studentRecords, template, today
     nextEvent: isArchived ? null : findNextEvent(events, today),
     expiryAlerts,
     neededStageCheck,
+    unscheduledRetest,
     pendingEvents,
-    needsAttention: expiryAlerts.length > 0 || neededStageCheck !== null || pendingEvents.some(isEventFlagged),
+    needsAttention:
+      expiryAlerts.length > 0 ||
+      neededStageCheck !== null ||
+      unscheduledRetest !== null ||
+      pendingEvents.some(isEventFlagged),
   };
 });
 
@@ -84,12 +90,17 @@ function createEventBadge(event, today) {
 }
 
 /** Returns { tone, icon, label } for each badge of a list row, most urgent first. Formats dates, so call it per visible row. */
-export function listStudentBadges({ expiryAlerts, neededStageCheck, nextEvent }, today) {
+export function listStudentBadges({ expiryAlerts, neededStageCheck, unscheduledRetest, nextEvent }, today) {
   const isStageCheckUnscheduled = neededStageCheck && nextEvent?.gateItemId !== neededStageCheck.gateItem.id;
   return [
     createExpiryBadge(expiryAlerts, "expired", today),
     createExpiryBadge(expiryAlerts, "expiring", today),
     isStageCheckUnscheduled && { tone: "warning", icon: "flag", label: `Needs stage ${neededStageCheck.stage} check` },
+    unscheduledRetest && {
+      tone: "warning",
+      icon: "flag",
+      label: `Checkride by ${formatShortDate(unscheduledRetest.date, today)}`,
+    },
     nextEvent && createEventBadge(nextEvent, today),
   ].filter(Boolean);
 }

@@ -8,6 +8,10 @@ function compareStageChecks(left, right) {
   return compareStrings(left.neededStageCheck.sinceDate ?? "", right.neededStageCheck.sinceDate ?? "");
 }
 
+function compareRetests(left, right) {
+  return compareStrings(left.unscheduledRetest.date, right.unscheduledRetest.date);
+}
+
 /**
  * Returns the sections of the Upcoming tab, each most urgent first, from the results of summarizeStudent.
  * attentionCount counts every row except the scheduled events that are not flagged.
@@ -22,6 +26,7 @@ export function buildUpcoming(summaries, instructor, today, now) {
 
   const instructorAlerts = instructorItem && isAlert(instructorItem) ? [instructorItem] : [];
   const stageChecks = summaries.filter((summary) => summary.neededStageCheck).sort(compareStageChecks);
+  const retests = summaries.filter((summary) => summary.unscheduledRetest).sort(compareRetests);
   const awaitingResult = pendingEvents.filter(({ event }) => event.at <= nowInstant);
   const scheduled = pendingEvents.slice(awaitingResult.length);
   const flaggedCount = scheduled.filter(isEventFlagged).length;
@@ -30,8 +35,15 @@ export function buildUpcoming(summaries, instructor, today, now) {
     expired: alerts.filter(({ status }) => status === "expired"),
     expiring: alerts.filter(({ status }) => status === "expiring"),
     stageChecks,
+    retests,
     awaitingResult,
     scheduled,
-    attentionCount: instructorAlerts.length + alerts.length + stageChecks.length + awaitingResult.length + flaggedCount,
+    attentionCount:
+      instructorAlerts.length +
+      alerts.length +
+      stageChecks.length +
+      retests.length +
+      awaitingResult.length +
+      flaggedCount,
   };
 }

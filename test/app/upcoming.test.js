@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import {
   buildDocument,
@@ -62,7 +62,7 @@ test("a new medical clears the expired one", async () => {
 
 test("No longer needed removes the row until it is undone", async () => {
   await openUpcoming({ endorsements: [solo] });
-  fireEvent(screen.getByRole("button", { name: /^Maya Okafor/ }), "longPress");
+  await pressButton(/^Options for Maya Okafor/);
   await pressButton(/No longer needed/);
   expect(screen.queryByText("Solo • Cessna 172")).toBeNull();
   await pressButton("Undo");
@@ -100,4 +100,13 @@ test("asks for the result once an event's time has passed", async () => {
 test("flags a checkride with missing prerequisites", async () => {
   await openUpcoming({ events: [buildCheckride("2027-05-27")] });
   expect(screen.getByText("5 prerequisites missing")).toBeOnTheScreen();
+});
+
+test("lists a failed checkride with its deadline until the retest is scheduled", async () => {
+  await openUpcoming({ events: [buildCheckride("2027-05-10", { result: "fail" })] });
+  expect(screen.getByText("Finish by Jul 9")).toBeOnTheScreen();
+  await pressButton("Schedule checkride for Maya Okafor");
+  await pressButton("Save");
+  await pressButton("Change status");
+  expect(screen.queryByText("Finish by Jul 9")).toBeNull();
 });

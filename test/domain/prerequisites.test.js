@@ -155,6 +155,12 @@ describe("the retest endorsement", () => {
     expect(findMissing({ retest, attempts: [buildAttempt("2027-01-10", "fail")] })).toEqual([]);
   });
 
+  test("counts on the day of a first failure, whatever time the event has", () => {
+    const retest = buildTestEndorsement("retest", { issuedAt: "2027-01-10", createdAt: "2027-01-10T15:10:00.000Z" });
+    const attempt = buildCheckride("2027-01-10", { result: "fail", at: "2027-01-10T16:00:00.000Z" });
+    expect(findMissing({ retest, attempts: [attempt] })).toEqual([]);
+  });
+
   test("is needed again after a second failure", () => {
     const retest = buildTestEndorsement("retest", { issuedAt: "2027-01-12" });
     const attempts = [buildAttempt("2027-01-10", "fail"), buildAttempt("2027-01-15", "fail")];

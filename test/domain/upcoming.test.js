@@ -44,6 +44,23 @@ describe("Upcoming", () => {
     expect(getUpcoming({ student, itemProgress, events, documents: [expiredMedical] })).toEqual(getUpcoming());
   });
 
+  test.each([
+    ["failed 60 days ago", [["2027-03-19", "fail"]], 1],
+    ["failed 61 days ago", [["2027-03-18", "fail"]], 0],
+    ["discontinued", [["2027-05-10", "discontinued"]], 1],
+    [
+      "failed and then passed",
+      [
+        ["2027-05-10", "fail"],
+        ["2027-05-12", "pass"],
+      ],
+      0,
+    ],
+  ])("counts the retests for a checkride %s", (_, attempts, expectedCount) => {
+    const events = attempts.map(([date, result]) => buildCheckride(date, { result }));
+    expect(getUpcoming({ events }).retests).toHaveLength(expectedCount);
+  });
+
   test("lists the instructor's own date within 30 days", () => {
     expect(buildUpcoming([], buildInstructor({ certExpiry: "2027-05-31" }), TODAY, NOW)).toMatchObject({
       instructorAlerts: [{ daysLeft: 13 }],

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText";
+import IconButton from "../../../components/IconButton";
 import ListRow from "../../../components/ListRow";
 import StatusChip from "../../../components/StatusChip";
 import Touchable from "../../../components/Touchable";
@@ -14,7 +15,7 @@ import { getDisplayName } from "../../../domain/studentName";
 import { SOURCE_SECTIONS } from "../expiry/sourceSections";
 import RowAvatar from "./RowAvatar";
 
-/** entry is an expired or expiring item. A long press offers the menu that the item's row has on Student Detail. */
+/** entry is an expired or expiring item. Its menu is the one that the item's row has on Student Detail. */
 export default function ExpiryRow({ entry: item, today, listOptions, openFix }) {
   const { sourceType, record, student, futureRenewal } = item;
   const navigation = useNavigation();
@@ -39,18 +40,29 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
       leading={<RowAvatar student={student} />}
       trailing={renewal ? null : chip}
       control={
-        renewal && (
-          <Touchable
-            aria-label={`${dayCountText}. ${renewal.label}: ${title}, ${subtitle}`}
-            onPress={openRenewal}
-            style={styles.renewButton}
-          >
-            <View>{chip}</View>
-            <AppText variant="detail" weight="medium" color="primary">
-              {renewal.label}
-            </AppText>
-          </Touchable>
-        )
+        <View style={styles.controls}>
+          {renewal && (
+            <Touchable
+              aria-label={`${dayCountText}. ${renewal.label}: ${title}, ${subtitle}`}
+              onPress={openRenewal}
+              style={styles.renewButton}
+            >
+              <View>{chip}</View>
+              <AppText variant="detail" weight="medium" color="primary">
+                {renewal.label}
+              </AppText>
+            </Touchable>
+          )}
+          {student && (
+            <IconButton
+              icon="ellipsis-vertical"
+              size={18}
+              label={`Options for ${title}, ${subtitle}`}
+              onPress={showOptions}
+              style={styles.menuButton}
+            />
+          )}
+        </View>
       }
       onPress={student ? openStudent : openRenewal}
       onLongPress={student ? showOptions : undefined}
@@ -65,6 +77,8 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
 }
 
 const styles = StyleSheet.create({
+  controls: { flexDirection: "row", alignItems: "center" },
+  menuButton: { marginHorizontal: -SPACING.md },
   renewButton: {
     maxWidth: 124,
     alignItems: "flex-end",
