@@ -20,7 +20,8 @@ function isCarriedOver(name) {
 
 /**
  * Returns a new draft for one of wordingId, bundleId and renewedEndorsementId.
- * values, textEdits and endDates are sparse; the last two are keyed by wording id.
+ * values, textEdits and endDates are sparse; the last two are keyed by wording id, and null in them
+ * declines what would be carried over from the superseded endorsement.
  */
 export function createDraft({ wordingId, bundleId, renewedEndorsementId, values, rating }, { studentRecords, today }) {
   const renewed = findEndorsement(studentRecords, renewedEndorsementId);
@@ -51,7 +52,7 @@ export function changeTest(draft, { rating = draft.rating, testKind = draft.valu
 }
 
 function findRenewalWording(endorsement, ownWordings) {
-  if (endorsement.code === "soloInitial") return BUILT_IN_WORDINGS_BY_CODE.soloRenewal;
+  if (endorsement.wordingId === "soloInitial") return BUILT_IN_WORDINGS_BY_CODE.soloRenewal;
   const wording = findWording(endorsement.wordingId, ownWordings);
   if (wording) return wording;
   // The instructor deleted the wording, so it is rebuilt from the issued text.

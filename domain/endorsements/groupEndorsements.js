@@ -1,4 +1,4 @@
-import { getEndorsementStatuses } from "../status/endorsementStatus";
+import { getEndorsementStatuses, isSuspended } from "../status/endorsementStatus";
 import { compareEndorsements } from "../status/scope";
 import { compareStrings } from "../text";
 
@@ -19,13 +19,12 @@ const GROUPS = [
   { title: "Expired", statusNames: ["expired"], compare: compareNewestFirst },
   { title: "Current", statusNames: ["expiring", "current"], compare: compareByExpiry },
   { title: "Not started", statusNames: ["notStarted"], compare: compareEndorsements },
-  { title: "Not in effect", statusNames: ["requirementLapsed"], compare: compareNewestFirst },
+  { title: "Not in effect", statusNames: ["suspended"], compare: compareNewestFirst },
   { title: "History", statusNames: ["superseded", "closed", "void"], compare: compareNewestFirst },
 ];
 
-/** An endorsement whose required solo has lapsed is within its own dates, but must not be listed as current. */
-function getStatusName({ status, lapsedRequiredGroups }) {
-  return lapsedRequiredGroups.length > 0 && status !== "notStarted" ? "requirementLapsed" : status;
+function getStatusName(status) {
+  return isSuspended(status) ? "suspended" : status.status;
 }
 
 /** Returns the non-empty groups of a student's endorsement list: { title, rows: [{ endorsement, status }] }. */

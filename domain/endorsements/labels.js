@@ -39,8 +39,11 @@ export function getExpiryLabel({ supersessionGroup }) {
 }
 
 /** Returns why an entry of evaluateDraft ends when it does. Example: "90 days from May 18 • § 61.87(n)". */
-export function describeExpiryReason({ wording: { validity }, periodEnd, endorsement }, today) {
-  if (endorsement.expiresAt !== periodEnd) {
+export function describeExpiryReason({ periodEnd, timeLimit, carriedDayCount, endorsement }, today) {
+  const { validity, expiresAt } = endorsement;
+  if (expiresAt !== periodEnd) {
+    if (expiresAt === timeLimit?.endDate) return `The wording says “${timeLimit.phrase}”`;
+    if (carriedDayCount !== null) return `${formatCount(carriedDayCount, "day")}, like the one it replaces`;
     return periodEnd ? `Your end date, instead of ${formatShortDate(periodEnd, today)}` : "Your end date";
   }
   if (!periodEnd) return null;

@@ -1,7 +1,7 @@
 import { RATINGS } from "../../constants/ratings";
+import { TEST_RETENTION_CATEGORIES } from "../status/scope";
 import { compareStrings } from "../text";
 
-const TEST_RETENTION_CATEGORIES = ["knowledgeTest", "practicalTest", "retest"];
 const TEST_KINDS_BY_EVENT_TYPE = { knowledgeTest: "knowledge", checkride: "practical" };
 const GENERAL_PREPARATION_CODE = "practicalTestPrerequisites";
 

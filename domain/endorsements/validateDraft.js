@@ -5,7 +5,6 @@ import { getSignerEndDate } from "../signer";
 import { PAST_DATE_FIELDS } from "./fields";
 import { findUnknownBlank, formatValue, listPlaceholderNames } from "./text";
 import { findMismatchedField } from "./textEdit";
-import { findAddedTimeLimit } from "./timeLimit";
 
 /** SFAR 73 2(b): the Robinson flight review is due within 12 calendar months of the endorsement. */
 const MAX_REVIEW_MONTH_COUNT = 12;
@@ -40,7 +39,7 @@ function findFieldError(name, evaluation) {
 }
 
 /** Returns the message for a text that cannot be issued as it stands, or null. */
-export function findTextError({ wording, body, endorsement: { text, values } }) {
+export function findTextError({ wording, body, timeLimit, endorsement: { text, values, issuedAt } }) {
   if (!text) return "Enter the wording, or reset it.";
   const nameWithoutField = listPlaceholderNames(body).find((name) => !(name in values));
   const blank = nameWithoutField ? `{${nameWithoutField}}` : findUnknownBlank(body);
@@ -50,16 +49,20 @@ export function findTextError({ wording, body, endorsement: { text, values } }) 
     const value = formatValue(name, values[name]);
     return `“${PLACEHOLDERS[name].label}” says ${value}, but the wording doesn’t. Make them match, or reset the wording.`;
   }
+  if (timeLimit?.endDate && timeLimit.endDate < issuedAt) {
+    return `“${timeLimit.phrase}” is before the issue date. Remove it, or give a later date with its year.`;
+  }
   return findLengthError(text, MAX_TEXT_LENGTH);
 }
 
-function findEndDateError({ wording, endorsement, periodEnd, endDate }, issuedAt) {
+function findEndDateError({ endorsement: { issuedAt, expiresAt }, endDate, timeLimit }) {
   if (endDate === null) {
-    const timeLimit = findAddedTimeLimit(endorsement.text, wording.validity);
-    return timeLimit && `The wording says “${timeLimit}”. Choose that end date so it’s tracked.`;
+    return (
+      timeLimit?.endDate === null && `The wording says “${timeLimit.phrase}”. Choose that end date so it’s tracked.`
+    );
   }
   if (!isValidDate(endDate) || endDate < issuedAt) return "Choose the issue date or a later one.";
-  return periodEnd && endDate > periodEnd ? `This can’t be later than ${formatDate(periodEnd)}.` : null;
+  return endDate > expiresAt ? `This can’t be later than ${formatDate(expiresAt)}.` : null;
 }
 
 function findLapseError(signer, issuedAt) {
@@ -105,7 +108,7 @@ export function validateEvaluation(evaluation) {
     ...fieldNames.map((name) => [`values.${name}`, findFieldError(name, evaluation)]),
     ...entries.flatMap((entry) => [
       [`textEdits.${entry.wording.id}`, findTextError(entry)],
-      [`endDates.${entry.wording.id}`, findEndDateError(entry, issuedAt)],
+      [`endDates.${entry.wording.id}`, findEndDateError(entry)],
     ]),
     ...listSignerErrors(evaluation),
   ];

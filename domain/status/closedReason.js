@@ -1,6 +1,6 @@
 import { BUILT_IN_WORDINGS } from "../../constants/wordings";
 import { hasPassedCheckride, listPassedCheckrides } from "./passedCheckrides";
-import { getEndorsementRating, PROFICIENCY_CHECK_GROUP } from "./scope";
+import { getEndorsementRating, PROFICIENCY_CHECK_GROUP, TEST_RETENTION_CATEGORIES } from "./scope";
 
 const STUDENT_CATEGORIES = ["student", "studentSportRecreational"];
 
@@ -27,7 +27,7 @@ export function findClosedReason(endorsement, { student, events }, date) {
     if (listPassedCheckrides(events, issuedAt, date).length > 0) return "checkridePassed";
     if (isCertificated(student)) return "certificated";
   }
-  if (endorsement.retentionCategory === "practicalTest") {
+  if (TEST_RETENTION_CATEGORIES.includes(endorsement.retentionCategory)) {
     if (hasPassedCheckride(events, getEndorsementRating(endorsement), issuedAt, date)) return "checkridePassed";
   }
   return null;

@@ -81,6 +81,11 @@ function getStatusWithRequirements(endorsement, studentRecords, today) {
   };
 }
 
+/** Returns true for an endorsement within its own dates whose requirement has lapsed, or whose solo is not on file. */
+export function isSuspended({ status, lapsedRequiredGroups = [], missingRequiredGroups = [] }) {
+  return status !== "notStarted" && (lapsedRequiredGroups.length > 0 || missingRequiredGroups.includes(SOLO_GROUP));
+}
+
 /** Returns a Map from endorsement id to its status, with the requiredGroups that have lapsed or are not on file. */
 export const getEndorsementStatuses = memoizeByObject(
   (studentRecords, today) =>

@@ -5,6 +5,7 @@ import { compareStrings, foldText } from "../text";
 export const SOLO_GROUP = "soloFlight";
 export const PREPARATION_GROUP = "practicalTestPrerequisites";
 export const PROFICIENCY_CHECK_GROUP = "instrumentProficiencyCheck";
+export const TEST_RETENTION_CATEGORIES = ["knowledgeTest", "practicalTest", "retest"];
 
 /** Spaces, the hyphen, and the dashes that keyboards and pasted text substitute for it. */
 const SEPARATORS = /[ \-\u2010-\u2015\u2212]/g;

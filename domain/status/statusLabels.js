@@ -1,6 +1,7 @@
 import { formatDate, formatShortDate } from "../dates";
 import { formatCount } from "../text";
 import { isOpen } from "./dateStatus";
+import { isSuspended } from "./endorsementStatus";
 import { PREPARATION_GROUP, SOLO_GROUP } from "./scope";
 
 export const STATUS_STYLES = {
@@ -57,12 +58,15 @@ function createNeutralChip(label) {
   return { tone: "neutral", icon: null, label };
 }
 
+function getSuspendedLabel({ lapsedRequiredGroups, missingRequiredGroups }) {
+  if (lapsedRequiredGroups.includes(SOLO_GROUP)) return "Solo lapsed";
+  return missingRequiredGroups.includes(SOLO_GROUP) ? "No solo" : "Not in effect";
+}
+
 /** Returns { tone, icon, label } for the chip of a list row. icon is null on a neutral chip. */
-export function getStatusChip({ status, expiresAt, startsAt, closedReason, lapsedRequiredGroups = [] }, today) {
-  if (lapsedRequiredGroups.length > 0 && status !== "notStarted") {
-    const label = lapsedRequiredGroups.includes(SOLO_GROUP) ? "Solo lapsed" : "Not in effect";
-    return { ...UNMET_REQUIREMENT_STYLE, label };
-  }
+export function getStatusChip(recordStatus, today) {
+  if (isSuspended(recordStatus)) return { ...UNMET_REQUIREMENT_STYLE, label: getSuspendedLabel(recordStatus) };
+  const { status, expiresAt, startsAt, closedReason } = recordStatus;
   const style = STATUS_STYLES[status];
   switch (status) {
     case "current":
@@ -115,6 +119,6 @@ export function describeStatus(status) {
   const text = getStatusText(status);
   const unmetRequirement = describeUnmetRequirement(status);
   if (!unmetRequirement) return { ...STATUS_STYLES[status.status], ...text };
-  const hasLapsed = status.lapsedRequiredGroups.length > 0 && status.status !== "notStarted";
-  return { ...UNMET_REQUIREMENT_STYLE, title: hasLapsed ? "Not in effect" : text.title, detail: unmetRequirement };
+  const title = isSuspended(status) ? "Not in effect" : text.title;
+  return { ...UNMET_REQUIREMENT_STYLE, title, detail: unmetRequirement };
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import Banner from "../../../components/Banner";
 import DateField from "../../../components/DateField";
 import GroupHeading from "../../../components/GroupHeading";
 import LinkButton from "../../../components/LinkButton";
@@ -9,11 +10,13 @@ import { useFeedback } from "../../../context/FeedbackContext";
 import { applyTextEdit } from "../../../domain/endorsements/textEdit";
 import { joinDetails } from "../../../domain/text";
 
+const CARRIED_END_DATE_HINT = "As long as the one it replaces. Clear it for the full period.";
+
 /** The editable text and optional end date of one entry of a draft. */
 export default function EntryFields({ form, entry, errors, isOnlyEntry }) {
   const { showSnackbar } = useFeedback();
   const [isEndDateRequested, setIsEndDateRequested] = useState(false);
-  const { wording, body, inputText, periodEnd, endDate, endorsement } = entry;
+  const { wording, body, inputText, carriedText, carriedDayCount, periodEnd, endDate, endorsement } = entry;
   const textPath = `textEdits.${wording.id}`;
   const endDatePath = `endDates.${wording.id}`;
   const isEndDateShown = isEndDateRequested || endDate !== null || endDatePath in errors;
@@ -23,7 +26,7 @@ export default function EntryFields({ form, entry, errors, isOnlyEntry }) {
 
   function resetText() {
     const textEdit = form.values.textEdits[wording.id];
-    form.setFieldValue(textPath, undefined);
+    form.setFieldValue(textPath, null);
     showSnackbar({
       message: "Wording reset",
       action: { label: "Undo", onPress: () => form.setFieldValue(textPath, textEdit) },
@@ -33,6 +36,9 @@ export default function EntryFields({ form, entry, errors, isOnlyEntry }) {
   return (
     <>
       {!isOnlyEntry && <GroupHeading title={wording.title} />}
+      {carriedText !== "" && (
+        <Banner tone="primary" icon="copy-outline" message={`Kept from the one it replaces: “${carriedText}”`} />
+      )}
       <TextField
         label={joinDetails("Wording", wording.acNumber && `based on AC 61-65K ${wording.acNumber}`)}
         aria-label={getSpokenLabel("Wording")}
@@ -65,7 +71,7 @@ export default function EntryFields({ form, entry, errors, isOnlyEntry }) {
           maximumDate={periodEnd && periodEnd >= endorsement.issuedAt ? periodEnd : undefined}
           isClearable
           error={errors[endDatePath]}
-          hint="The last day it is valid."
+          hint={carriedDayCount === null ? "The last day it is valid." : CARRIED_END_DATE_HINT}
           onChange={(date) => form.setFieldValue(endDatePath, date)}
         />
       )}

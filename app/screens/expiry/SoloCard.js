@@ -7,16 +7,19 @@ import IconButton from "../../../components/IconButton";
 import ProgressBar from "../../../components/ProgressBar";
 import StatusChip from "../../../components/StatusChip";
 import { RADIUS, SPACING } from "../../../constants/theme";
+import { BUILT_IN_WORDINGS_BY_CODE } from "../../../constants/wordings";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useTheme } from "../../../context/ThemeContext";
 import useToday from "../../../context/useToday";
 import { formatShortDate } from "../../../domain/dates";
+import { getShortenedDayCount } from "../../../domain/endorsements/carryOver";
 import { calculateElapsedPercentage, getSoloChip } from "../../../domain/status/soloSummary";
 import { joinDetails } from "../../../domain/text";
 import RequirementList from "./RequirementList";
 import useExpiryActions from "./useExpiryActions";
 import useMedicalRequiredOption from "./useMedicalRequiredOption";
 
+const SOLO_VALIDITY = BUILT_IN_WORDINGS_BY_CODE.soloRenewal.validity;
 const BAR_COLORS = { expiring: "warningFill", expired: "error" };
 
 export default function SoloCard({ student, summary }) {
@@ -29,6 +32,7 @@ export default function SoloCard({ student, summary }) {
   const title = joinDetails("Solo", makeModel);
   const isExpired = status.status === "expired";
   const hasStarted = status.status !== "notStarted";
+  const isShortened = getShortenedDayCount(endorsement, SOLO_VALIDITY) !== null;
 
   function showOptions() {
     showMenu({ title, options: [...listOptions("endorsement", endorsement, status), medicalRequiredOption] });
@@ -66,7 +70,7 @@ export default function SoloCard({ student, summary }) {
       {hasStarted && (
         <View style={styles.actions}>
           <Button
-            label="Renew for 90 days"
+            label={isShortened ? "Renew" : "Renew for 90 days"}
             icon="refresh"
             variant="tinted"
             onPress={() => openFix(student.id, { type: "endorsement", renewedEndorsementId: endorsement.id })}

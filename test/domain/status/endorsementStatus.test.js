@@ -201,3 +201,10 @@ describe("required endorsements", () => {
     expect(status.missingRequiredGroups).toEqual(["practicalTestPrerequisites"]);
   });
 });
+
+test.each(["privateKnowledgeTest", "retest"])("%s closes when the checkride for its rating is passed", (code) => {
+  const endorsement = buildEndorsement({ code, rating: "private" });
+  const events = [buildCheckride("2027-03-10", { result: "pass" })];
+  const statuses = getEndorsementStatuses(buildStudentRecords({ endorsements: [endorsement], events }), "2027-03-11");
+  expect(statuses.get(endorsement.id).status).toBe("closed");
+});

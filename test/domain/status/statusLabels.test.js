@@ -48,3 +48,12 @@ test("a solo without its pre-solo test is not green", () => {
 test("a proficiency check gives its date as a lower bound", () => {
   expect(describeStatus(getStatus(proficiencyCheck, "2027-03-02")).title).toBe("Current through at least Sep 30, 2027");
 });
+
+test.each([
+  ["void", [{ ...solo, voidedAt: "2027-05-10T12:00:00.000Z" }]],
+  ["not started", [buildEndorsement({ issuedAt: "2027-06-01" })]],
+  ["absent", []],
+])("the chip shows no date while the required solo is %s", (_, solos) => {
+  const statuses = getEndorsementStatuses(buildStudentRecords({ endorsements: [...solos, classB] }), "2027-05-18");
+  expect(getStatusChip(statuses.get(classB.id), "2027-05-18")).toMatchObject({ tone: "warning", label: "No solo" });
+});
