@@ -11,9 +11,9 @@ const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test)\//;
 
 function exportBundles() {
   const platformArguments = PLATFORMS.flatMap((platform) => ["--platform", platform]);
-  // --no-bytecode, because the Hermes compiler has no build for Linux on Arm.
-  const outputArguments = ["--output-dir", OUTPUT_DIRECTORY, "--source-maps", "--no-bytecode"];
-  execFileSync("npx", ["expo", "export", ...platformArguments, ...outputArguments], {
+  // --no-bytecode, because the Hermes compiler has no build for Linux on Arm; --no-minify only saves time.
+  const outputArguments = ["--output-dir", OUTPUT_DIRECTORY, "--source-maps", "--no-bytecode", "--no-minify"];
+  execFileSync("npx", ["expo", "export", "--max-workers", "2", ...platformArguments, ...outputArguments], {
     stdio: ["ignore", "ignore", "inherit"],
   });
 }
