@@ -45,8 +45,8 @@ export function buildStudentTables(description, { template, signer, today, addIm
   function expandEndorsement({ code, day, values: specifiedValues, imageName, voidReason }, index) {
     const wording = BUILT_IN_WORDINGS_BY_CODE[code];
     const issuedAt = getDate(day);
-    const values = { ...buildExampleValues(wording, issuedAt), ...specifiedValues };
-    const textValues = { ...values, studentName: `${student.firstName} ${student.lastName}` };
+    const studentName = `${student.firstName} ${student.lastName}`;
+    const values = { ...buildExampleValues(wording, issuedAt), ...specifiedValues, studentName };
     return buildEndorsement({
       id: `${studentId}-endorsement-${index}`,
       studentId,
@@ -55,7 +55,7 @@ export function buildStudentTables(description, { template, signer, today, addIm
       values,
       signer,
       rating,
-      text: renderText(wording.body, textValues),
+      text: renderText(wording.body, values),
       imageIds: [imageName && addImage(imageName)].filter(Boolean),
       ...(voidReason && { voidReason, voidedAt: getInstant(day + 1) }),
     });
