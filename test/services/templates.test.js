@@ -57,6 +57,20 @@ test("keeps the edits that were saved after the draft was opened", async () => {
   expect(listTitles()).toEqual(["Run-up", "Stalls", "Taxi"]);
 });
 
+test.each([
+  ["adds an item at the end", (newItem) => [...DRAFT.items, newItem], ["Item 1", "Item 3", "Item 2", "Taxi"]],
+  ["adds an item at the start", (newItem) => [newItem, ...DRAFT.items], ["Taxi", "Item 1", "Item 3", "Item 2"]],
+  ["removes an item", () => [SECOND_ITEM, THIRD_ITEM], ["Item 3", "Item 2"]],
+])(
+  "keeps a move that was saved after the draft was opened, when the draft %s",
+  async (_, editItems, expectedTitles) => {
+    const { templates, saveItems, listTitles } = await setUpServices();
+    await saveItems([FIRST_ITEM, THIRD_ITEM, SECOND_ITEM]);
+    await saveItems(editItems(templates.createDraftItem({ title: "Taxi" })));
+    expect(listTitles()).toEqual(expectedTitles);
+  },
+);
+
 test("copies a built-in template with its rating, references and endorsement codes, under new item ids", async () => {
   const { store, templates } = await setUpServices();
   const builtIn = BUILT_IN_TEMPLATES_BY_ID["private-part141"];
