@@ -1,9 +1,18 @@
 import { listPhotoIds, listReferencedImageIds } from "../domain/images";
+import { listVisibleRecords } from "../domain/records/partitionViews";
+import { createImageHolds } from "./imageHolds";
 
-/** Removes the images that no record refers to. */
-export function createImageCleanup({ imageFiles, store, log }) {
-  /** Images known not to belong to an unreadable partition. While one exists, only these may be removed. */
-  const knownImageIds = new Set();
+/** Returns the images of the tables of one partition; none for a deleted student, who has a retention period already. */
+function listVisibleImageIds({ instructor, student, document, endorsement }) {
+  if (student?.[0].deleted) return [];
+  const children = { document: listVisibleRecords(document), endorsement: listVisibleRecords(endorsement) };
+  return listReferencedImageIds({ instructor, student, ...children });
+}
+
+/** Removes the images that no record refers to, except those whose record may return. */
+export function createImageCleanup({ imageFiles, store, preferences, calendar, log }) {
+  const holds = createImageHolds({ preferences, calendar, log });
+  let areRecordsMissing = false;
   let activeTaskCount = 0;
   let cleanupQueue = Promise.resolve();
 
@@ -18,19 +27,21 @@ export function createImageCleanup({ imageFiles, store, log }) {
     };
   }
 
-  function hasUnreadablePartition() {
-    const { quarantinedCount, corruptCount, newerFormatCount } = store.getLoadProblems();
-    return quarantinedCount + corruptCount + newerFormatCount > 0;
-  }
-
   async function runCleanup() {
-    if (activeTaskCount > 0) return;
+    await store.verifyRecords();
     const storedImageIds = await imageFiles.listImageIds();
-    const candidateIds = hasUnreadablePartition()
-      ? storedImageIds.filter((id) => knownImageIds.has(id))
-      : storedImageIds;
-    const referencedIds = new Set(listReferencedImageIds(getImageTables()));
-    for (const imageId of candidateIds.filter((id) => !referencedIds.has(id))) {
+    const { quarantinedCount } = store.getLoadProblems();
+    if (areRecordsMissing || quarantinedCount !== holds.getQuarantinedCount()) {
+      await holds.holdIndefinitely(storedImageIds, quarantinedCount);
+      areRecordsMissing = false;
+    }
+    if (activeTaskCount > 0) return;
+
+    const tables = getImageTables();
+    const referencedIds = new Set(listReferencedImageIds(tables));
+    // A signature stays held, because a missing endorsement may share it with a present one.
+    await holds.releaseHolds(listPhotoIds(tables));
+    for (const imageId of storedImageIds.filter((id) => !referencedIds.has(id) && !holds.isHeld(id))) {
       await imageFiles.removeImage(imageId).catch((error) => log.warn("Image removal failed", { error }));
     }
   }
@@ -53,16 +64,24 @@ export function createImageCleanup({ imageFiles, store, log }) {
     }
   }
 
-  function registerNewImage(imageId) {
-    knownImageIds.add(imageId);
+  /** The device that dropped an image could not see it or back it up, so the image gets a retention period. */
+  function handleStoreChange({ source, previousPartitions }) {
+    if (source !== "pull") return;
+    const tables = getImageTables();
+    const referencedIds = new Set(listReferencedImageIds(tables));
+    const previousIds = previousPartitions.flatMap((partition) => listVisibleImageIds(partition.tables));
+    holds.holdForRetentionPeriod(previousIds.filter((id) => !referencedIds.has(id)));
+    holds.releaseHolds(listPhotoIds(tables));
   }
 
-  /** Removes what a crash, or a deletion on another device, left behind. */
+  /** Verifies the records, then removes what a crash, or a deletion on another device, left behind. */
   function start() {
-    if (hasUnreadablePartition()) listPhotoIds(getImageTables()).forEach((imageId) => knownImageIds.add(imageId));
+    // An empty store is a first launch, which has no images, or storage that the system discarded as corrupt.
+    const { isEmpty, newerFormatCount } = store.getLoadProblems();
+    areRecordsMissing = isEmpty || newerFormatCount > 0;
     removeUnreferencedImages();
-    return () => {};
+    return store.subscribe(handleStoreChange);
   }
 
-  return { start, registerNewImage, runWithoutCleanup, removeUnreferencedImages };
+  return { start, runWithoutCleanup, removeUnreferencedImages };
 }

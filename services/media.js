@@ -4,9 +4,9 @@ import { createImageCleanup } from "./imageCleanup";
 import { createImageFiles } from "./imageFiles";
 
 /** Keeps the images on this device consistent with the records that refer to them. */
-export function createMediaService({ adapters, store, log }) {
+export function createMediaService({ adapters, store, preferences, calendar, log }) {
   const imageFiles = createImageFiles({ adapters, log });
-  const cleanup = createImageCleanup({ imageFiles, store, log });
+  const cleanup = createImageCleanup({ imageFiles, store, preferences, calendar, log });
 
   async function encodeImage(uri) {
     try {
@@ -24,7 +24,6 @@ export function createMediaService({ adapters, store, log }) {
   function saveImage(uri, saveRecord) {
     return cleanup.runWithoutCleanup(async () => {
       const imageId = adapters.crypto.createId();
-      cleanup.registerNewImage(imageId);
       await imageFiles.writeImage(imageId, await encodeImage(uri));
       await imageFiles.getImageUri(imageId, { isThumbnail: true });
       return saveRecord(imageId);

@@ -6,14 +6,16 @@ import { buildPdfFileName } from "../domain/pdf/fileName";
 import { renderInstructorRecordPdf } from "../domain/pdf/instructorRecordPdf";
 import { renderStudentRecordPdf } from "../domain/pdf/studentRecordPdf";
 import { getDisplayName } from "../domain/studentName";
+import { createCacheFiles } from "./cacheFiles";
 
 /** Prints records as PDFs and opens the share sheet. Each method resolves with "shared" or "cancelled". */
-export function createPdfService({ adapters: { crypto, files, printer, share }, store, calendar, media, log }) {
-  // On Android the receiving app reads the file after shareFile resolves, so it is removed only at the next export.
-  let previousUri = null;
+export function createPdfService({ adapters, store, preferences, calendar, media, log }) {
+  const { crypto, printer, share } = adapters;
+  const cacheFiles = createCacheFiles({ adapters, preferences, log });
 
   async function sharePdf(html, { personName, documentName }) {
-    if (previousUri) await files.removeFile(previousUri).catch((error) => log.warn("PDF removal failed", { error }));
+    // On Android the receiving app reads a PDF after shareFile resolves, so it cannot be removed then.
+    await cacheFiles.removeFilesOfKind("pdf");
     const fileName = buildPdfFileName({
       personName,
       documentName,
@@ -21,7 +23,7 @@ export function createPdfService({ adapters: { crypto, files, printer, share }, 
       exportId: crypto.createId(),
     });
     const uri = await printer.printToFile({ html, fileName });
-    previousUri = uri;
+    await cacheFiles.trackFile("pdf", uri);
     return share.shareFile({ uri, mimeType: "application/pdf", title: "Save PDF" });
   }
 

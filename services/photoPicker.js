@@ -1,7 +1,18 @@
+import { createCacheFiles } from "./cacheFiles";
+
 const PENDING_TARGET_PREFERENCE = "pendingPhotoTarget";
 
 /** Opens the system camera or photo library. Android may kill the app meanwhile, so the target is persisted first. */
-export function createPhotoPickerService({ adapters: { imagePicker }, preferences, log }) {
+export function createPhotoPickerService({ adapters, preferences, log }) {
+  const { imagePicker } = adapters;
+  const cacheFiles = createCacheFiles({ adapters, preferences, log });
+
+  /** The picker leaves a full-size copy, with its metadata, in the cache directory. Resolves with result. */
+  async function trackPickedFile(result) {
+    if (result.status === "picked") await cacheFiles.trackFile("photo", result.uri);
+    return result;
+  }
+
   /** A failed write only disables recovery, so it does not block the picker. */
   function setPendingTarget(target) {
     return preferences
@@ -13,7 +24,9 @@ export function createPhotoPickerService({ adapters: { imagePicker }, preference
   async function pickPhoto(source, target) {
     await setPendingTarget(target);
     try {
-      return await (source === "camera" ? imagePicker.takePhoto() : imagePicker.chooseFromLibrary());
+      return await (source === "camera" ? imagePicker.takePhoto() : imagePicker.chooseFromLibrary()).then(
+        trackPickedFile,
+      );
     } finally {
       await setPendingTarget(null);
     }
@@ -24,7 +37,7 @@ export function createPhotoPickerService({ adapters: { imagePicker }, preference
     const target = preferences.get(PENDING_TARGET_PREFERENCE);
     if (!target) return null;
     try {
-      const result = await imagePicker.getPendingResult();
+      const result = await imagePicker.getPendingResult().then(trackPickedFile);
       return result.status === "picked" ? { uri: result.uri, target } : null;
     } catch (error) {
       log.warn("Photo recovery failed", { error });

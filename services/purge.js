@@ -1,12 +1,12 @@
-import { getPurgeDate } from "../domain/students/retention";
+import { isPurgeDue } from "../domain/students/retention";
 
 /** Once started, purges deleted students whose 30 days have ended: at launch, at midnight and on foreground. */
 export function createPurgeService({ store, calendar, log, media, sync }) {
   function listDueStudentIds() {
-    const today = calendar.getToday();
+    const now = calendar.getNow();
     return store
       .listDeletedStudentRecords()
-      .filter(({ student }) => getPurgeDate(student) <= today)
+      .filter(({ student }) => isPurgeDue(student, store.getDeletion(student.id), now))
       .map(({ student }) => student.id);
   }
 
@@ -17,13 +17,19 @@ export function createPurgeService({ store, calendar, log, media, sync }) {
     });
   }
 
+  /** isKeyLinked is null while secure storage cannot be read. */
+  function mayHaveOtherDevices() {
+    const { isKeyLinked, problem } = sync.getStatus();
+    return problem !== "notConfigured" && isKeyLinked !== false;
+  }
+
   /** Never rejects. The next run retries after a failure. */
   async function purgeDueStudents() {
     try {
       if (listDueStudentIds().length === 0) return;
       // Sync can bring back the records of a student restored on another device, but not the images.
       const hasSynced = await sync.syncNow();
-      if (!hasSynced && sync.getStatus().isKeyLinked) return;
+      if (!hasSynced && mayHaveOtherDevices()) return;
       const studentIds = listDueStudentIds();
       for (const studentId of studentIds) await purgeStudentIfDue(studentId);
       await media.removeUnreferencedImages();

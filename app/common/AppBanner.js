@@ -1,6 +1,7 @@
 import Banner from "../../components/Banner";
 import { useServices } from "../../context/ServicesContext";
 import usePreference from "../../context/usePreference";
+import { useStoreValue } from "../../context/useRecords";
 import useRunWithRetry from "../../context/useRunWithRetry";
 import SyncBanner from "../screens/sync/SyncBanner";
 
@@ -11,7 +12,8 @@ export default function AppBanner({ screenBanner, style }) {
   const { store, preferences } = useServices();
   const runWithRetry = useRunWithRetry();
   const acknowledgedCount = usePreference(ACKNOWLEDGED_COUNT_PREFERENCE, 0);
-  const { quarantinedCount, newerFormatCount } = store.getLoadProblems();
+  const quarantinedCount = useStoreValue(() => store.getLoadProblems().quarantinedCount);
+  const { newerFormatCount } = store.getLoadProblems();
 
   if (quarantinedCount > acknowledgedCount) {
     return (

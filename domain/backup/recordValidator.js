@@ -21,28 +21,26 @@ function findRecordProblem(recordType, record) {
   if (invalidFieldName) return `invalid field ${invalidFieldName}`;
   if (!hasExpectedId(recordType, record)) return "unexpected id";
   if (record.deleted && !record.deletedAt) return "deleted without deletedAt";
+  if (strToU8(JSON.stringify(record)).length > MAX_PARTITION_BYTES) return `exceeds ${MAX_PARTITION_BYTES} bytes`;
   return null;
 }
 
 /**
  * Returns validateRecords(recordType, values), to be called for each records file of one backup, parents first.
  * It returns the records, with the default for each field that was added to the schema after the backup was made.
- * It throws backup/invalid-record for an invalid field, a duplicate id, a missing parent or an oversized partition.
+ * It throws backup/invalid-record for an invalid field, a duplicate id, a missing parent or an oversized record.
  */
 export function createRecordValidator() {
   const recordIds = new Set();
-  const bytesByPartitionId = new Map([[GENERAL_PARTITION_ID, 0]]);
+  const partitionIds = new Set([GENERAL_PARTITION_ID]);
 
   function registerRecord(recordType, record) {
     if (recordIds.has(record.id)) return "duplicate id";
     recordIds.add(record.id);
 
     const partitionId = getPartitionId(recordType, record);
-    if (PARENT_RECORD_TYPES.includes(recordType)) bytesByPartitionId.set(partitionId, 0);
-    if (!bytesByPartitionId.has(partitionId)) return "missing parent";
-    const partitionBytes = bytesByPartitionId.get(partitionId) + strToU8(JSON.stringify(record)).length;
-    bytesByPartitionId.set(partitionId, partitionBytes);
-    return partitionBytes > MAX_PARTITION_BYTES ? `partition exceeds ${MAX_PARTITION_BYTES} bytes` : null;
+    if (PARENT_RECORD_TYPES.includes(recordType)) partitionIds.add(partitionId);
+    return partitionIds.has(partitionId) ? null : "missing parent";
   }
 
   return function validateRecords(recordType, values) {

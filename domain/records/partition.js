@@ -60,6 +60,17 @@ export function getParentRecord(partition) {
   return partition.tables.student?.[0] ?? partition.tables.template?.[0];
 }
 
+/**
+ * When the student of partition is newly soft-deleted, sets partition.deletion to { timestampMs, storedAtMs }: the edit
+ * timestamp of the delete, and now. It is never synced, so storedAtMs is always a reading of this device's clock.
+ */
+export function trackDeletion(partition, now) {
+  const student = partition.tables.student?.[0];
+  const timestampMs = student?.deleted && partition.versions[student.id].timestamps.deleted;
+  if (!timestampMs || timestampMs === partition.deletion?.timestampMs) return partition;
+  return { ...partition, deletion: { timestampMs, storedAtMs: now.getTime() } };
+}
+
 export function listVersionedRecords(partition) {
   return Object.entries(partition.tables).flatMap(([recordType, table]) =>
     table.map((record) => ({ recordType, record, version: partition.versions[record.id] })),

@@ -1,12 +1,15 @@
 import { dequal } from "dequal/lite";
-import { mergeRecords, purgeRecord } from "./merge";
-import { getParentRecord, indexVersionedRecords, listVersionedRecords, putRecords } from "./partition";
-import { isTombstone } from "./versionedRecord";
+import { mergeRecords } from "./merge";
+import { getParentRecord, indexVersionedRecords, putRecords } from "./partition";
 
+/** Lists the parent first, so that the cloud never holds recovered children under a parent that is still purged. */
 export function listDirtyPartitionRecords(partition) {
   if (partition.dirtyIds.length === 0) return [];
   const recordsById = indexVersionedRecords(partition);
-  return partition.dirtyIds.map((id) => recordsById.get(id));
+  const parentId = getParentRecord(partition)?.id;
+  const childIds = partition.dirtyIds.filter((id) => id !== parentId);
+  const orderedIds = partition.dirtyIds.includes(parentId) ? [parentId, ...childIds] : childIds;
+  return orderedIds.map((id) => recordsById.get(id));
 }
 
 export function markPartitionDirty(partition) {
@@ -32,14 +35,6 @@ function putChangedRecords(partition, versionedRecords) {
   return putRecords(partition, changedRecords);
 }
 
-/** Extends a purge to the children that the purging device had not seen. */
-function cascadePurge(partition) {
-  const parentVersion = partition.versions[getParentRecord(partition)?.id];
-  if (!parentVersion || !isTombstone(parentVersion)) return partition;
-  const purgedRecords = listVersionedRecords(partition).map((local) => purgeRecord(local, parentVersion.purgedAtMs));
-  return putChangedRecords(partition, purgedRecords);
-}
-
 /** Merges cloudRecords into partition. Each one ends up dirty only if the result differs from the cloud copy. */
 export function mergeIntoPartition(partition, cloudRecords) {
   const recordsById = indexVersionedRecords(partition);
@@ -47,6 +42,6 @@ export function mergeIntoPartition(partition, cloudRecords) {
     const local = recordsById.get(cloudRecord.record.id);
     recordsById.set(cloudRecord.record.id, local ? mergeRecords(local, cloudRecord) : cloudRecord);
   }
-  const mergedPartition = cascadePurge(putChangedRecords(partition, [...recordsById.values()]));
+  const mergedPartition = putChangedRecords(partition, [...recordsById.values()]);
   return updateDirtyFlags(mergedPartition, cloudRecords);
 }

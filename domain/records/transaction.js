@@ -94,6 +94,9 @@ export function beginTransaction(getPartition, editContext) {
       assertUnlocked(existing.record, changedFields);
       if (!changes.deleted && !changes.voidedAt) addsContent = true;
       const editTimeValues = getEditTimeValues(recordType, ["updatedAt"]);
+      // Only a student can be undeleted, so any other record becomes a tombstone at once.
+      if (changes.deleted && recordType !== "student")
+        return stageRecord(purgeRecord(existing, editContext.timestampMs));
       return stageRecord(editRecord(existing, { ...changes, ...editTimeValues }, editContext));
     },
 
@@ -111,10 +114,10 @@ export function beginTransaction(getPartition, editContext) {
       }
     },
 
-    /** Replaces the student and its children with tombstones that carry the timestamp of the delete. */
+    /** Replaces the student with a tombstone that carries the timestamp of the delete. The store erases the children. */
     purgeStudent(studentId) {
-      const deletedAtMs = getDeletedStudent(studentId).version.timestamps.deleted;
-      for (const existing of [...recordsById.values()]) stageRecord(purgeRecord(existing, deletedAtMs));
+      const student = getDeletedStudent(studentId);
+      stageRecord(purgeRecord(student, student.version.timestamps.deleted));
     },
   };
 

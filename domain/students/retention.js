@@ -12,6 +12,17 @@ export function getPurgeDate(student) {
 }
 
 /**
+ * Returns whether the retention period of the deleted student has ended at now. deletedAt may come from a wrong clock
+ * or an old backup, so the period must also have passed since this device stored the delete, and since the delete's
+ * edit timestamp, which is never before the previous edit. An edit timestamp in the future is ignored.
+ * deletion is the { timestampMs, storedAtMs } of the student's partition.
+ */
+export function isPurgeDue(student, { timestampMs = 0, storedAtMs = 0 } = {}, now) {
+  const startMs = Math.max(Date.parse(student.deletedAt), storedAtMs, timestampMs <= now.getTime() ? timestampMs : 0);
+  return getPurgeDate({ deletedAt: new Date(startMs) }) <= toLocalDate(now);
+}
+
+/**
  * Returns { endorsementCount, endDate, hasTsaRecord } for the endorsements that the instructor must still keep on
  * today, or null when there is none. Voided ones count, because the instructor's record lists them.
  */

@@ -3,6 +3,7 @@ import { strFromU8, strToU8 } from "fflate";
 import { tryParseJson } from "../json";
 import { isObject } from "../records/fieldTypes";
 import { applyDefaults, RECORD_SCHEMAS } from "../records/schema";
+import { isValidVersionedRecord } from "../records/verification";
 
 export const PAYLOAD_FORMAT_VERSION = 1;
 /** The limit on an encrypted payload in firestore.rules. */
@@ -10,14 +11,6 @@ export const MAX_PAYLOAD_BYTES = 256 * 1024;
 
 export function serializePayload({ record, version }) {
   return strToU8(JSON.stringify({ formatVersion: PAYLOAD_FORMAT_VERSION, record, version }));
-}
-
-function isVersion(value) {
-  return (
-    isObject(value) &&
-    [value.createdAtMs, value.purgedAtMs].every(Number.isFinite) &&
-    [value.timestamps, value.sets].every(isObject)
-  );
 }
 
 /** A tombstone holds the default even in a required field, so each default is accepted. */
@@ -36,7 +29,8 @@ function matchesSchema(recordType, record) {
 export function parsePayload(recordType, bytes) {
   const { formatVersion, record, version } = tryParseJson(strFromU8(bytes)) ?? {};
   if (formatVersion > PAYLOAD_FORMAT_VERSION) return { status: "newer" };
-  if (!isObject(record) || !isVersion(version)) return { status: "unreadable" };
+  if (!isObject(record)) return { status: "unreadable" };
   if (!matchesSchema(recordType, record)) return { status: "newer" };
-  return { status: "readable", versionedRecord: { recordType, record: applyDefaults(recordType, record), version } };
+  const versionedRecord = { recordType, record: applyDefaults(recordType, record), version };
+  return isValidVersionedRecord(versionedRecord) ? { status: "readable", versionedRecord } : { status: "unreadable" };
 }

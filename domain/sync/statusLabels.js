@@ -14,7 +14,6 @@ const PROBLEM_LABELS = {
   unavailable: { tone: "warning", title: "Cloud unavailable" },
   refused: { tone: "error", title: "Sync refused", advice: "Close and reopen Shirttail to try again" },
   storageFailed: { tone: "error", title: "Can’t save synced records", advice: "Free up space on this device" },
-  outdated: { tone: "warning", title: "Update Shirttail", advice: "Sync needs a newer version" },
 };
 
 function describeProgress(progress) {

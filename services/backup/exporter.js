@@ -49,7 +49,8 @@ export function createBackupExporter({ adapters, store, media, log, cacheFiles, 
       if (newerFormatCount > 0) {
         throw new AppError("storage/newer-format", `Cannot export ${newerFormatCount} partitions of a newer format`);
       }
-      await cacheFiles.removeArchives();
+      await store.verifyRecords();
+      await cacheFiles.removeFilesOfKind("archive");
       return media.runWithoutCleanup(async () => {
         const plan = await writer.planBackup(store.exportTables(), options);
         return shareBackupPart(plan, 1, options);

@@ -82,11 +82,12 @@ export function createBackupImporter({ adapters, store, media, sync, log, cacheF
      */
     async restoreArchive(archive, confirmedCounts, options = {}) {
       const { uri, manifest, tables, imageFiles } = archive;
+      await store.verifyRecords();
       await media.runWithoutCleanup(async () => {
         await importImages(uri, imageFiles, options);
         await pullBeforeRestore(archive, confirmedCounts, options);
         startPhase("replacing", 0, options);
-        await store.replaceAll(tables);
+        await store.replaceAll(tables, manifest.createdAt);
       });
       await history.recordArchive({ imageFiles, createdAt: manifest.createdAt });
       log.info("Backup restored", { studentCount: tables.student.length, imageCount: imageFiles.length });

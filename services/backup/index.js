@@ -1,4 +1,4 @@
-import { createCacheFiles } from "./cacheFiles";
+import { createCacheFiles } from "../cacheFiles";
 import { createBackupExporter } from "./exporter";
 import { createBackupHistory } from "./history";
 import { createBackupImporter } from "./importer";

@@ -1,35 +1,40 @@
+import { MAX_PARTITION_BYTES } from "../../constants/limits";
 import { AppError } from "../../domain/errors";
 import { tryParseJson } from "../../domain/json";
+import { getParentPurgedAtMs } from "../../domain/records/erasure";
 import { isPartition, STORAGE_FORMAT_VERSION } from "../../domain/records/partition";
+import { countBytes, createChunkedStorage } from "./chunkedStorage";
 
 const GENERATION_KEY = "shirttail/storageGeneration";
 const RECORDS_PREFIX = "shirttail/records/";
 const QUARANTINE_PREFIX = "shirttail/quarantine/";
 const FIRST_GENERATION = 1;
-/** Android's AsyncStorage accepts a larger value but cannot read it back. */
-const MAX_READABLE_BYTES = 2_000_000;
 
 const getKeyPrefix = (generation) => `${RECORDS_PREFIX}${generation}/`;
 const getKeyGeneration = (key) => Number.parseInt(key.slice(RECORDS_PREFIX.length), 10);
 
-function serializePartition(partition, maxByteCount = MAX_READABLE_BYTES) {
-  const text = JSON.stringify(partition);
-  const byteCount = new TextEncoder().encode(text).length;
-  if (byteCount > maxByteCount) {
-    throw new AppError("storage/partition-too-large", `Partition has ${byteCount} bytes; expected <= ${maxByteCount}`);
+/** A merge, an undelete or a restore can exceed the limit, so an edit that does not add to the excess is allowed. */
+function assertSizeLimit(text, previousPartition) {
+  const byteCount = countBytes(text);
+  if (byteCount > MAX_PARTITION_BYTES && byteCount > countBytes(JSON.stringify(previousPartition))) {
+    const message = `Partition has ${byteCount} bytes; expected <= ${MAX_PARTITION_BYTES}`;
+    throw new AppError("storage/partition-too-large", message);
   }
-  return text;
 }
 
 /** Reads and writes partitions, one storage key each, under the prefix of the current storageGeneration. */
-export function createPartitionStorage({ adapters: { storage, crypto }, log }) {
-  const unreadableIds = new Set();
-  const loadProblems = { corruptCount: 0, quarantinedCount: 0, newerFormatCount: 0 };
+export function createPartitionStorage({ adapters, log }) {
+  const { storage, crypto } = adapters;
+  const chunkedStorage = createChunkedStorage({ adapters, log });
+  /** The error code for a write to each partition whose stored value must not be overwritten. */
+  const errorCodesByPartitionId = new Map();
+  const loadProblems = { isEmpty: false, quarantinedCount: 0, newerFormatCount: 0 };
+  const quarantineKeys = [];
   let generation = FIRST_GENERATION;
 
   async function writeValue(key, value) {
     try {
-      await storage.setItem(key, value);
+      await chunkedStorage.writeValue(key, value);
     } catch (error) {
       log.error("Storage write failed", { characterCount: value.length, error });
       throw new AppError("storage/write-failed", `Failed to write key ${key}`, { cause: error });
@@ -37,39 +42,60 @@ export function createPartitionStorage({ adapters: { storage, crypto }, log }) {
   }
 
   function assertWritable(partitionId) {
-    if (unreadableIds.has(partitionId)) {
-      throw new AppError("storage/newer-format", `Partition ${partitionId} is unreadable and must not be overwritten`);
-    }
+    const errorCode = errorCodesByPartitionId.get(partitionId);
+    if (errorCode) throw new AppError(errorCode, `Partition ${partitionId} is unreadable and must not be overwritten`);
   }
 
-  async function quarantineValue(partitionId, text) {
-    loadProblems.corruptCount += 1;
+  /** Copies text to a quarantine key, then stores repairedPartition in its place, or nothing. Never rejects. */
+  async function quarantineValue(partitionId, text, repairedPartition) {
+    const key = getKeyPrefix(generation) + partitionId;
+    const quarantineKey = `${QUARANTINE_PREFIX}${crypto.createId()}/${partitionId}`;
     loadProblems.quarantinedCount += 1;
     log.error("Stored partition is corrupt", { characterCount: text.length });
     try {
-      await storage.setItem(`${QUARANTINE_PREFIX}${crypto.createId()}/${partitionId}`, text);
-      await storage.multiRemove([getKeyPrefix(generation) + partitionId]);
+      await storage.setItem(quarantineKey, text);
+      quarantineKeys.push(quarantineKey);
+      await (repairedPartition ? writeValue(key, JSON.stringify(repairedPartition)) : storage.multiRemove([key]));
     } catch (error) {
       log.error("Quarantine failed", { error });
-      unreadableIds.add(partitionId);
+      errorCodesByPartitionId.set(partitionId, "storage/write-failed");
     }
   }
 
-  async function removeGenerations(isObsolete) {
-    const keys = await storage.getAllKeys();
-    const obsoleteKeys = keys.filter((key) => key.startsWith(RECORDS_PREFIX) && isObsolete(getKeyGeneration(key)));
+  /** Keeps the keys, because sync and image cleanup rely on a quarantinedCount that never decreases. */
+  async function clearQuarantinedValues(partitionId) {
+    for (const key of quarantineKeys) {
+      if (key.endsWith(`/${partitionId}`)) await writeValue(key, "");
+    }
+  }
+
+  const isOtherGenerationKey = (key) => key.startsWith(RECORDS_PREFIX) && getKeyGeneration(key) !== generation;
+
+  async function removeOtherGenerations() {
+    const obsoleteKeys = (await storage.getAllKeys()).filter(isOtherGenerationKey);
     if (obsoleteKeys.length > 0) await storage.multiRemove(obsoleteKeys);
   }
 
   /** A failure only leaves unused keys, which the next launch removes. */
-  function removeEarlierGenerations() {
-    return removeGenerations((keyGeneration) => keyGeneration < generation).catch((error) =>
-      log.warn("Removing earlier storage generations failed", { error }),
-    );
+  function tryRemoveOtherGenerations() {
+    return removeOtherGenerations().catch((error) => log.warn("Removing other storage generations failed", { error }));
+  }
+
+  async function switchGeneration(nextGeneration) {
+    try {
+      await writeValue(GENERATION_KEY, String(nextGeneration));
+    } catch (error) {
+      // iOS keeps a small value in memory when its write fails, and stores it with the next write that succeeds.
+      await Promise.allSettled([storage.setItem(GENERATION_KEY, String(generation))]);
+      throw error;
+    }
+    generation = nextGeneration;
   }
 
   return {
     getLoadProblems: () => loadProblems,
+    hasNewerFormat: (partitionId) => errorCodesByPartitionId.get(partitionId) === "storage/newer-format",
+    quarantineValue,
 
     /** Returns a Map of the readable partitions by id. Quarantines corrupt values, and leaves newer ones as they are. */
     async loadPartitions() {
@@ -79,29 +105,36 @@ export function createPartitionStorage({ adapters: { storage, crypto }, log }) {
       }
       const keyPrefix = getKeyPrefix(generation);
       const keys = await storage.getAllKeys();
-      loadProblems.quarantinedCount = keys.filter((key) => key.startsWith(QUARANTINE_PREFIX)).length;
+      const partitionKeys = keys.filter((key) => key.startsWith(keyPrefix));
+      quarantineKeys.push(...keys.filter((key) => key.startsWith(QUARANTINE_PREFIX)));
+      loadProblems.quarantinedCount = quarantineKeys.length;
+      loadProblems.isEmpty = partitionKeys.length === 0;
 
       const partitions = new Map();
-      for (const [key, text] of await storage.multiGet(keys.filter((key) => key.startsWith(keyPrefix)))) {
+      for (const [key, text] of await chunkedStorage.readValues(partitionKeys)) {
         const partitionId = key.slice(keyPrefix.length);
         const value = tryParseJson(text);
         if (isPartition(value)) {
           partitions.set(partitionId, value);
         } else if (value?.formatVersion > STORAGE_FORMAT_VERSION) {
           loadProblems.newerFormatCount += 1;
-          unreadableIds.add(partitionId);
+          errorCodesByPartitionId.set(partitionId, "storage/newer-format");
         } else {
-          await quarantineValue(partitionId, text ?? "");
+          await quarantineValue(partitionId, text);
         }
       }
-      if (generation > FIRST_GENERATION) await removeEarlierGenerations();
+      // A generation without partitions may be the result of a wrong GENERATION_KEY, so the others are then kept.
+      if (!loadProblems.isEmpty && keys.some(isOtherGenerationKey)) await tryRemoveOtherGenerations();
       return partitions;
     },
 
-    /** Rejects without writing when the serialized partition is larger than maxByteCount. */
-    async writePartition(partitionId, partition, maxByteCount) {
+    /** When previousPartition is given, rejects without writing if partition has grown past MAX_PARTITION_BYTES. */
+    async writePartition(partitionId, partition, previousPartition) {
       assertWritable(partitionId);
-      await writeValue(getKeyPrefix(generation) + partitionId, serializePartition(partition, maxByteCount));
+      const text = JSON.stringify(partition);
+      if (previousPartition) assertSizeLimit(text, previousPartition);
+      if (getParentPurgedAtMs(partition) > 0) await clearQuarantinedValues(partitionId);
+      await writeValue(getKeyPrefix(generation) + partitionId, text);
     },
 
     /**
@@ -110,23 +143,19 @@ export function createPartitionStorage({ adapters: { storage, crypto }, log }) {
      */
     async replacePartitions(partitionIds, buildPartition) {
       const partitions = new Map();
-      unreadableIds.forEach(assertWritable);
+      for (const partitionId of errorCodesByPartitionId.keys()) assertWritable(partitionId);
       const nextGeneration = generation + 1;
-      const removeUnfinishedGeneration = () => removeGenerations((keyGeneration) => keyGeneration > generation);
-      await removeUnfinishedGeneration();
+      await removeOtherGenerations();
       try {
         for (const partitionId of partitionIds) {
           const partition = buildPartition(partitionId);
           partitions.set(partitionId, partition);
-          await writeValue(getKeyPrefix(nextGeneration) + partitionId, serializePartition(partition));
+          await writeValue(getKeyPrefix(nextGeneration) + partitionId, JSON.stringify(partition));
         }
-        await writeValue(GENERATION_KEY, String(nextGeneration));
-      } catch (error) {
-        await Promise.allSettled([removeUnfinishedGeneration()]);
-        throw error;
+        await switchGeneration(nextGeneration);
+      } finally {
+        await tryRemoveOtherGenerations();
       }
-      generation = nextGeneration;
-      await removeEarlierGenerations();
       return partitions;
     },
   };

@@ -50,6 +50,9 @@ export function createRecordQueries(partitions) {
       return hasVisibleTemplate(partition) ? getTemplateView(partition.tables) : null;
     },
 
+    /** Returns the { timestampMs, storedAtMs } of a soft-deleted student, as trackDeletion describes, or undefined. */
+    getDeletion: (studentId) => partitions.get(getStudentPartitionId(studentId))?.deletion,
+
     getInstructor: () => getGeneralTable("instructor")?.[0] ?? DEFAULT_INSTRUCTOR,
     listOwnWordings: () => listVisibleRecords(getGeneralTable("wording")),
     listOwnTemplates: stabilizeList(() => listViews(hasVisibleTemplate, getTemplateView)),

@@ -8,11 +8,13 @@ async function mergePage({ adapters, store, checkpoints, session, log }, documen
   const skippedRecords = { ...checkpoints.getCheckpoint().skippedRecords };
   const versionedRecords = [];
   for (const { id, status, versionedRecord } of results) {
-    if (status === "readable") {
+    if (status !== "readable") {
+      skippedRecords[id] = status;
+    } else if (store.hasNewerPartition(versionedRecord)) {
+      skippedRecords[id] = "newer";
+    } else {
       versionedRecords.push(versionedRecord);
       delete skippedRecords[id];
-    } else {
-      skippedRecords[id] = status;
     }
   }
   await store.mergeRemoteRecords(versionedRecords);
@@ -26,7 +28,7 @@ export async function pullRecords(context) {
   const { cloud, checkpoints, session, onProgress } = context;
   const getCursor = () => checkpoints.getCheckpoint().cursor;
 
-  const head = await cloud.getHead(session.userId);
+  let head = await cloud.getHead(session.userId);
   // A head below the cursor means that the cloud lost documents, so this device uploads its copies again.
   if (head < getCursor()) await checkpoints.resetCheckpoint(session.userId);
 
@@ -39,6 +41,8 @@ export async function pullRecords(context) {
       return;
     }
     await mergePage(context, documents);
+    // A document that another device rewrote meanwhile has moved past the head, and would be left out.
+    if (documents.length === PULL_PAGE_SIZE) head = await cloud.getHead(session.userId);
     completedCount += documents.length;
     onProgress({ direction: "download", completedCount });
   }

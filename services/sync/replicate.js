@@ -9,11 +9,12 @@ const MAX_CONFLICT_RETRY_COUNT = 5;
  * Rejects with "permission-denied" only when the rules refused the session's own user.
  */
 export async function replicateRecords(context) {
-  const { cloud, checkpoints, session } = context;
+  const { cloud, store, checkpoints, session } = context;
   await checkpoints.prepareCheckpoint(session.userId);
   try {
     for (let retryCount = 0; retryCount <= MAX_CONFLICT_RETRY_COUNT; retryCount += 1) {
       await pullRecords(context);
+      await store.erasePurgedData(checkpoints.getCheckpoint().skippedRecords);
       const isPushed = await pushRecords(context);
       if (isPushed) return;
     }

@@ -4,7 +4,6 @@ const SLOW_SIGN_IN_MS = 8_000;
 const PROBLEMS_BY_ERROR_CODE = {
   "permission-denied": "refused",
   "storage/write-failed": "storageFailed",
-  "storage/newer-format": "outdated",
 };
 
 /** Reports the cloud as unavailable while a sign-in is slow, but not during a normal one. */
@@ -15,7 +14,7 @@ function openSession({ identityManager, updateStatus }) {
 
 /** Runs one sync and keeps the status current. Resolves with "synced", "failed" or "refused", and never rejects. */
 export async function runSync(context) {
-  const { adapters, identityManager, log, getStatus, updateStatus } = context;
+  const { adapters, store, identityManager, log, getStatus, updateStatus } = context;
   const finishRun = (changes) => updateStatus({ isSyncing: false, progress: null, ...changes });
   try {
     await identityManager.loadIdentity();
@@ -26,6 +25,7 @@ export async function runSync(context) {
     const { problem } = getStatus();
     updateStatus({ isSyncing: true, problem: problem === "offline" ? null : problem });
     const session = await openSession(context);
+    await store.verifyRecords();
     await replicateRecords({ ...context, session, onProgress: (progress) => updateStatus({ progress }) });
     finishRun({ problem: null, lastError: null, lastSyncedAt: adapters.clock.getNow().toISOString() });
     return "synced";

@@ -5,7 +5,7 @@ const INITIAL_STATUS = {
   isSyncing: false,
   // null, or { direction: "download" | "upload", completedCount, totalCount (upload only) }.
   progress: null,
-  // null, "notConfigured", "offline", "unavailable", "refused", "storageFailed" or "outdated". A problem stays set
+  // null, "notConfigured", "offline", "unavailable", "refused" or "storageFailed". A problem stays set
   // during a retry, so that its banner does not flicker.
   problem: null,
   lastError: null,

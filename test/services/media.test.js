@@ -143,6 +143,7 @@ describe.each([
     adapters.storage.values.set(partitionKey, storedValue);
     const context = await setUp({ adapters, seed: {} });
     context.media.start();
+    await context.media.removeUnreferencedImages();
     return context;
   }
 

@@ -118,7 +118,7 @@ describe.each(['{"formatVersion":1,"tab', "null", '{"formatVersion":1}'])("the c
 
   test("is reported", async () => {
     const { store } = await loadCorruptStore();
-    expect(store.getLoadProblems().corruptCount).toBe(1);
+    expect(store.getLoadProblems().quarantinedCount).toBe(1);
   });
 });
 

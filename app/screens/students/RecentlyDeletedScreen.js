@@ -25,7 +25,7 @@ const getStudentKey = (student) => student.id;
 
 function describeTimeLeft(student, today) {
   const dayCount = countDaysBetween(today, getPurgeDate(student));
-  return dayCount > 0 ? `${formatCount(dayCount, "day")} left` : "Will be erased after the next sync";
+  return dayCount > 0 ? `${formatCount(dayCount, "day")} left` : "Can be erased at any time";
 }
 
 export default function RecentlyDeletedScreen({ navigation }) {

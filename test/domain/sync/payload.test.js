@@ -39,6 +39,7 @@ test.each([
 test.each([
   ["text that is not JSON", strToU8("{")],
   ["null", strToU8("null")],
+  ["a record without a required field", buildPayload({ record: { ...STUDENT.record, id: null } })],
   ["a payload without a version", buildPayload({ version: null })],
 ])("treats %s as unreadable", (_description, bytes) => {
   expect(parsePayload("student", bytes)).toEqual({ status: "unreadable" });

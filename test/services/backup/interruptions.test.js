@@ -127,6 +127,18 @@ describe.each(RESTORE_WRITES)("interruption at %s", (label, dataName) => {
   });
 });
 
+// On iOS, AsyncStorage keeps a small value whose write failed in memory, and stores it with the next write.
+test("a storageGeneration write that rejects but takes effect leaves all of the old data", async () => {
+  const device = await createDeviceWithOldData();
+  const { storage } = device.adapters;
+  jest.spyOn(storage, "setItem").mockImplementation(async (key, value) => {
+    storage.values.set(key, value);
+    if (key === "shirttail/storageGeneration") throw new Error("ENOSPC");
+  });
+  await expect(restoreArchiveBytes(device, archiveBytes)).rejects.toMatchObject({ code: "storage/write-failed" });
+  expect(readDeviceData(await relaunchDevice(device))).toEqual(expectedData.old);
+});
+
 test.each(["checking", "importing", "syncing"])("cancelling while %s leaves only the old data", async (phase) => {
   const device = await createDeviceWithOldData();
   await expect(restoreArchiveBytes(device, archiveBytes, createCancellingOptions(phase))).rejects.toMatchObject({

@@ -1,10 +1,10 @@
-const PREFERENCE_NAME = "backupCacheFiles";
-/** Android reports a share as finished before the receiving app has read the file, so an archive is kept for a while. */
-const ARCHIVE_RETENTION_MS = 24 * 60 * 60 * 1000;
+const PREFERENCE_NAME = "cacheFiles";
+/** Android reports a share as finished before the receiving app has read the file, so a file is kept for a while. */
+const RETENTION_MS = 24 * 60 * 60 * 1000;
 
 /**
- * Tracks the large files that backup and restore put in the cache, so that they are removed even after the app was
- * killed. kind is "archive" for a written backup and "picked" for the document picker's copy. No method rejects.
+ * Tracks the cache files that hold students' data, so that they are removed even after the app was killed. kind is
+ * "archive" for a written backup, "picked" for the document picker's copy, "pdf" or "photo". No method rejects.
  */
 export function createCacheFiles({ adapters: { files, clock }, preferences, log }) {
   const listTrackedFiles = () => preferences.get(PREFERENCE_NAME) ?? [];
@@ -22,7 +22,7 @@ export function createCacheFiles({ adapters: { files, clock }, preferences, log 
     return removeUris(obsoleteFiles.map((file) => file.uri));
   }
 
-  const isExpired = (file) => clock.getNow().getTime() - file.createdAtMs > ARCHIVE_RETENTION_MS;
+  const isExpired = (file) => clock.getNow().getTime() - file.createdAtMs > RETENTION_MS;
 
   return {
     async trackFile(kind, uri) {
@@ -31,7 +31,7 @@ export function createCacheFiles({ adapters: { files, clock }, preferences, log 
       await preferences.set(PREFERENCE_NAME, [...otherFiles, file]).catch(logFailure);
     },
     removeFile: (uri) => removeUris([uri]),
-    removeArchives: () => removeMatchingFiles((file) => file.kind === "archive"),
+    removeFilesOfKind: (kind) => removeMatchingFiles((file) => file.kind === kind),
     /** For use at launch, when no restore is in progress. */
     removeLeftoverFiles: () => removeMatchingFiles((file) => file.kind === "picked" || isExpired(file)),
   };
