@@ -5,6 +5,7 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 import LinkButton from "./LinkButton";
+import useResponsiveLayout from "./useResponsiveLayout";
 
 /** The action of a longer message goes below it. */
 const MAX_INLINE_MESSAGE_LENGTH = 60;
@@ -13,7 +14,9 @@ const MAX_INLINE_MESSAGE_LENGTH = 60;
 export default function Banner({ message, icon = "alert-circle", tone = "warning", action, onDismiss, style }) {
   const { colors } = useTheme();
   const { color, tint } = TONES[tone];
-  const isActionBelow = Boolean(action) && message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const { isCompact, isStacked } = useResponsiveLayout();
+  const isNarrow = isStacked || (isCompact && Boolean(onDismiss));
+  const isActionBelow = Boolean(action) && (isNarrow || message.length > MAX_INLINE_MESSAGE_LENGTH);
   return (
     <View style={[styles.banner, onDismiss && styles.dismissible, { backgroundColor: colors[tint] }, style]}>
       <Icon name={icon} color={color} />
@@ -50,6 +53,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     marginLeft: SPACING.md,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 100, paddingVertical: SPACING.md },
   messageAboveAction: { flexBasis: "100%", paddingBottom: 0, marginBottom: -SPACING.sm },
 });

@@ -6,7 +6,15 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 /** role is "radio", "checkbox" or "button". The padding around the drawn chip brings it to the minimum touch size. */
-export default function Chip({ label, icon, isSelected = false, role = "radio", onPress, ...touchableProps }) {
+export default function Chip({
+  label,
+  icon,
+  isSelected = false,
+  background = "surfaceInset",
+  role = "radio",
+  onPress,
+  ...touchableProps
+}) {
   const { colors } = useTheme();
   const color = isSelected ? "onPrimary" : "textSecondary";
   return (
@@ -18,7 +26,7 @@ export default function Chip({ label, icon, isSelected = false, role = "radio", 
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.surfaceInset }]}>
+      <View style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors[background] }]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText variant="detail" weight="medium" color={color} style={styles.label}>
           {label}

@@ -13,6 +13,7 @@ export default function ChipGroup({
   error,
   hint,
   isScrollable,
+  chipBackground,
   style,
 }) {
   const chips = (
@@ -21,6 +22,7 @@ export default function ChipGroup({
         <Chip
           key={String(optionValue)}
           {...chipProps}
+          background={chipBackground}
           isSelected={optionValue === value}
           onPress={() => onChange(optionValue)}
         />

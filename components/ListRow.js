@@ -2,11 +2,14 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../constants/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
+import IconButton from "./IconButton";
 import Touchable from "./Touchable";
+import useResponsiveLayout from "./useResponsiveLayout";
 
 /**
  * A row of a card. leading and trailing are static content, and children appear under the subtitle. control is a
- * separate button after the row. A pressable row that has neither trailing nor control ends in a chevron.
+ * separate button after the row, or below it with large text, and onShowOptions adds a menu button. A pressable row
+ * that has no trailing content and no button ends in a chevron.
  */
 export default function ListRow({
   title,
@@ -16,17 +19,28 @@ export default function ListRow({
   leading,
   trailing,
   control,
+  onShowOptions,
   children,
   ...bodyProps
 }) {
+  const { isStacked } = useResponsiveLayout();
+  const isControlBelow = Boolean(control) && isStacked;
   const Body = bodyProps.onPress ? Touchable : View;
-  const hasChevron = Boolean(bodyProps.onPress) && trailing === undefined && !control;
+  const hasChevron = Boolean(bodyProps.onPress) && trailing === undefined && !control && !onShowOptions;
   return (
-    <View style={styles.row}>
-      <Body {...bodyProps} style={[styles.body, control && styles.bodyBeforeControl]}>
+    <View style={!isControlBelow && styles.row}>
+      <Body
+        {...bodyProps}
+        style={[
+          styles.body,
+          !isControlBelow && styles.fill,
+          control && styles.bodyBeforeControl,
+          onShowOptions && styles.bodyBeforeMenu,
+        ]}
+      >
         {leading}
         <View style={styles.content}>
-          <View style={styles.text}>
+          <View style={[styles.text, isStacked && styles.stackedText]}>
             <AppText weight="medium" color={titleColor}>
               {title}
             </AppText>
@@ -41,15 +55,24 @@ export default function ListRow({
         </View>
         {hasChevron && <Icon name="chevron-forward" />}
       </Body>
-      {control && <View style={styles.control}>{control}</View>}
+      {control && <View style={isControlBelow ? styles.controlBelow : styles.control}>{control}</View>}
+      {onShowOptions && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          size={18}
+          color="inputBorder"
+          label={`Options for ${title}`}
+          onPress={onShowOptions}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
+  fill: { flex: 1 },
   body: {
-    flex: 1,
     minHeight: 56,
     flexDirection: "row",
     alignItems: "center",
@@ -58,6 +81,7 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   bodyBeforeControl: { paddingRight: SPACING.sm },
+  bodyBeforeMenu: { paddingRight: 0 },
   // trailing wraps under the text when large type or a narrow screen leaves too little room beside it.
   content: {
     flex: 1,
@@ -68,6 +92,8 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  stackedText: { flexBasis: "100%" },
   trailing: { maxWidth: "100%" },
-  control: { marginRight: SPACING.md },
+  control: { marginRight: SPACING.lg },
+  controlBelow: { alignItems: "flex-start", marginHorizontal: SPACING.lg, marginTop: -SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { MAX_BAR_FONT_SCALE, SPACING } from "../constants/theme";
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "../constants/theme";
 import { useTheme } from "../context/ThemeContext";
 import AppText from "./AppText";
 import ContentColumn from "./ContentColumn";
@@ -13,7 +13,7 @@ export default function NavigationBar({ title, hasCancel, actions = [] }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const sideStyle = [styles.side, actions.length > 1 && styles.wideSide];
+  const sideStyle = [styles.side, hasCancel && styles.cancelSide, actions.length > 1 && styles.wideSide];
   return (
     <View style={{ paddingTop: insets.top, backgroundColor: colors.header }}>
       <ContentColumn style={styles.bar}>
@@ -61,9 +61,10 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     paddingHorizontal: SPACING.xs,
   },
-  side: { minWidth: 76, flexDirection: "row" },
-  wideSide: { minWidth: 96 },
+  side: { minWidth: MIN_TOUCH_SIZE, flexDirection: "row" },
+  cancelSide: { minWidth: 76 },
+  wideSide: { minWidth: 2 * MIN_TOUCH_SIZE },
   actions: { justifyContent: "flex-end" },
   cancel: { justifyContent: "center", paddingHorizontal: SPACING.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.xs },
 });

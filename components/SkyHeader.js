@@ -7,6 +7,8 @@ import SkyArtwork from "./SkyArtwork";
 
 const GREETING_HEIGHT = 130;
 const COMPACT_HEIGHT = 104;
+/** Above this scale, "Templates" breaks mid-word beside the artwork on the narrowest phones. */
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 /** The full-width header of a tab. greeting appears above title, and subtitle below it. */
 export default function SkyHeader({ greeting, title, subtitle }) {
@@ -25,7 +27,14 @@ export default function SkyHeader({ greeting, title, subtitle }) {
             {greeting}
           </AppText>
         )}
-        <AppText role="heading" aria-level={1} variant="display" color="onHeader" numberOfLines={2}>
+        <AppText
+          role="heading"
+          aria-level={1}
+          variant="display"
+          color="onHeader"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (

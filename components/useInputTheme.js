@@ -8,7 +8,7 @@ export default function useInputTheme() {
   return {
     themeProps: {
       keyboardAppearance: colorScheme,
-      placeholderTextColor: colors.inputBorder,
+      placeholderTextColor: colors.placeholder,
       cursorColor: colors.primary,
     },
     textStyle: { fontFamily, fontSize, color: colors.textPrimary },

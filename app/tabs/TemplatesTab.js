@@ -26,7 +26,7 @@ export default function TemplatesTab({ navigation }) {
     const subtitle = joinDetails(
       TRAINING_PATH_LABELS[pathType],
       formatCount(items.length, "item"),
-      formatCount(studentCount, "student").replace(" ", "\u00a0"),
+      studentCount > 0 && formatCount(studentCount, "student").replace(" ", "\u00a0"),
     );
     return (
       <ListRow

@@ -76,7 +76,7 @@ test("edits a document's date", async () => {
 test("deletes a document after confirmation", async () => {
   await openDocuments([buildDocument({ expiresAt: "2032-01-31" })]);
   await pressButton(/^Medical, /);
-  await pressButton("More actions");
+  await pressButton("More options");
   await pressButton("Delete document");
   await pressButton("Delete");
   expect(await screen.findByText("No documents yet")).toBeOnTheScreen();

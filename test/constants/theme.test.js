@@ -1,6 +1,6 @@
 import { AVATAR_COLORS, PALETTES, SKY_PALETTES, TONES } from "../../constants/theme";
+import { calculateContrast, MIN_TEXT_CONTRAST } from "../support/contrast";
 
-const MIN_TEXT_CONTRAST = 4.5;
 const MIN_GRAPHIC_CONTRAST = 3;
 
 const TEXT_PAIRS = [
@@ -10,6 +10,7 @@ const TEXT_PAIRS = [
   ...Object.values(TONES).map(({ color, tint }) => [color, tint]),
   ["textPrimary", "primaryTint"],
   ["textSecondary", "primaryTint"],
+  ["placeholder", "surface"],
   ["onPrimary", "primary"],
   ["onPrimary", "error"],
   ["onSurfaceInverse", "surfaceInverse"],
@@ -27,19 +28,6 @@ const GRAPHIC_PAIRS = [
   ["warningFill", "surface"],
   ["accent", "headerGradientEnd"],
 ];
-
-/** WCAG 2 relative luminance of a #RRGGBB color. */
-function calculateLuminance(color) {
-  const [red, green, blue] = [1, 3, 5]
-    .map((offset) => Number.parseInt(color.slice(offset, offset + 2), 16) / 255)
-    .map((channel) => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function calculateContrast(...colors) {
-  const luminances = colors.map(calculateLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
 
 describe.each(Object.entries(PALETTES))("the %s palette", (colorScheme, colors) => {
   test.each(TEXT_PAIRS)("%s text is readable on %s", (foreground, background) => {

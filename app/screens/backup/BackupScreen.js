@@ -22,12 +22,12 @@ export default function BackupScreen() {
   const { review, ...restoreFlow } = useRestoreFlow(runOperation, startBackup);
 
   return (
-    <Screen title="Backups">
+    <Screen title="Backup and Restore">
       <PageScrollView footer={<Button label="Back up now" icon="share-outline" onPress={startBackup} />}>
         <BackupStatusCard status={status} />
         <AppText variant="detail" color="textSecondary">
-          Photos do not sync, so a backup is their only second copy. The file is not encrypted: save it somewhere
-          private, off this device.
+          Photos don’t sync, so only a backup protects them. The file isn’t encrypted: save it somewhere private, off
+          this device.
         </AppText>
 
         <GroupHeading title="Restore" />

@@ -1,13 +1,15 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText";
 import Icon from "../../../components/Icon";
 import Touchable from "../../../components/Touchable";
+import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { RADIUS, SPACING } from "../../../constants/theme";
 import { useTheme } from "../../../context/ThemeContext";
 
 /** Names the next item on one line, so that the rows below do not move when the next item changes. */
 export default function NextItemButton({ item, onPress }) {
   const { colors } = useTheme();
+  const { isStacked } = useResponsiveLayout();
   return (
     <Touchable
       aria-label={`Next up: ${item.title}`}
@@ -15,12 +17,15 @@ export default function NextItemButton({ item, onPress }) {
       onPress={onPress}
       style={[styles.button, { backgroundColor: colors.primaryTint }]}
     >
-      <AppText variant="detail" weight="medium" color="primary">
-        Next up
-      </AppText>
-      <AppText variant="detail" numberOfLines={1} style={styles.title}>
-        {item.title}
-      </AppText>
+      <View style={[styles.text, !isStacked && styles.inlineText]}>
+        {" "}
+        <AppText variant="detail" weight="medium" color="primary">
+          Next up
+        </AppText>
+        <AppText variant="detail" numberOfLines={1} style={styles.title}>
+          {item.title}
+        </AppText>
+      </View>{" "}
       <Icon name="arrow-down" color="primary" />
     </Touchable>
   );
@@ -35,5 +40,7 @@ const styles = StyleSheet.create({
     paddingRight: 14,
     borderRadius: RADIUS.card,
   },
-  title: { flex: 1 },
+  text: { flex: 1, paddingVertical: SPACING.sm },
+  inlineText: { flexDirection: "row", gap: SPACING.sm },
+  title: { flexShrink: 1 },
 });

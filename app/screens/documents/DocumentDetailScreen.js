@@ -58,7 +58,7 @@ export default function DocumentDetailScreen({ route }) {
   }
 
   return (
-    <Screen title={title} actions={[{ icon: "ellipsis-horizontal", label: "More actions", onPress: openMenu }]}>
+    <Screen title={title} actions={[{ icon: "ellipsis-horizontal", label: "More options", onPress: openMenu }]}>
       <PhotoViewer imageId={document.imageId} label={`${title} photo`} />
       <BottomBar>
         <View style={styles.statusRow}>

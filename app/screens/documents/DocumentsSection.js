@@ -34,7 +34,7 @@ export default function DocumentsSection({ studentRecords }) {
       {activeDocuments.length > 0 && <PhotoGrid>{activeDocuments.map(renderCard)}</PhotoGrid>}
       {earlierDocuments.length > 0 && (
         <>
-          <GroupHeading title="Earlier" />
+          <GroupHeading title="History" />
           <PhotoGrid>{earlierDocuments.map(renderCard)}</PhotoGrid>
         </>
       )}

@@ -32,7 +32,12 @@ export default function MedicalExamFields({ form, today }) {
         Work it out from the exam
       </AppText>
       <DateField label="Exam date" maximumDate={today} isClearable {...bindExamField("examDate")} />
-      <ChipGroup label="Age on that day, or BasicMed" options={BASIS_OPTIONS} {...bindExamField("expiryBasis")} />
+      <ChipGroup
+        chipBackground="surface"
+        label="Age on that day, or BasicMed"
+        options={BASIS_OPTIONS}
+        {...bindExamField("expiryBasis")}
+      />
       {form.values.expiryBasis === "basicMed" && (
         <DateField label="Course date" maximumDate={today} isClearable {...bindExamField("courseDate")} />
       )}

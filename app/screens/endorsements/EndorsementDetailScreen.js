@@ -57,7 +57,7 @@ export default function EndorsementDetailScreen({ route }) {
   const needsLogbookSignature = endorsements.some(({ voidedAt, signer }) => !voidedAt && !signer.isOtherInstructor);
 
   return (
-    <Screen title={isBundle ? `${endorsements.length} endorsements` : "Endorsement"}>
+    <Screen title={isBundle ? `${endorsements.length} Endorsements` : "Endorsement"}>
       <PageScrollView footer={isBundle && <SavePdfButton label="Save all as one PDF" endorsements={endorsements} />}>
         {endorsements.map((endorsement) => (
           <IssuedEndorsement

@@ -1,9 +1,6 @@
-import { StyleSheet } from "react-native";
 import AppText from "../../../components/AppText";
-import IconButton from "../../../components/IconButton";
 import ListRow from "../../../components/ListRow";
 import StatusChip from "../../../components/StatusChip";
-import { SPACING } from "../../../constants/theme";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { describeScope } from "../../../domain/endorsements/labels";
 import { getRequirementNote, getStatusChip } from "../../../domain/status/statusLabels";
@@ -25,17 +22,7 @@ export default function EndorsementRow({ endorsement, status, today, options, on
       title={title}
       subtitle={describeScope(endorsement, today)}
       trailing={<StatusChip {...getStatusChip(status, today)} />}
-      control={
-        openMenu && (
-          <IconButton
-            icon="ellipsis-vertical"
-            size={18}
-            label={`Options for ${title}`}
-            onPress={openMenu}
-            style={styles.menuButton}
-          />
-        )
-      }
+      onShowOptions={openMenu}
       onPress={onPress}
       onLongPress={openMenu}
     >
@@ -51,8 +38,3 @@ export default function EndorsementRow({ endorsement, status, today, options, on
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  // The touch target is wider than its icon, so it can take over the margins on both sides.
-  menuButton: { marginHorizontal: -SPACING.md },
-});

@@ -62,5 +62,11 @@ const styles = StyleSheet.create({
   reference: { flex: 1 },
   signatureLine: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md },
   voidTitle: { textDecorationLine: "line-through" },
-  signature: { width: 200, height: 64, borderRadius: RADIUS.input, backgroundColor: PALETTES.light.surface },
+  signature: {
+    width: 200,
+    height: 64,
+    marginTop: SPACING.xs,
+    borderRadius: RADIUS.input,
+    backgroundColor: PALETTES.light.surface,
+  },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText";
 import Icon from "../../../components/Icon";
 import Touchable from "../../../components/Touchable";
+import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { RADIUS, SPACING, TONES } from "../../../constants/theme";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useTheme } from "../../../context/ThemeContext";
@@ -11,7 +12,7 @@ import { describeUnmetState, isRequirementMet } from "../../../domain/status/req
 import useFixNavigation from "./useFixNavigation";
 import useMedicalRequiredOption from "./useMedicalRequiredOption";
 
-function MetRequirement({ requirement: { label, state, endDate }, periodEndDate, isCompact }) {
+function MetRequirement({ requirement: { label, state, endDate }, periodEndDate, isGrid }) {
   const today = useToday();
   let line = { icon: "checkmark-circle", iconColor: "success", text: label, spokenText: `${label}, on file` };
   if (state === "notRequired") {
@@ -24,7 +25,7 @@ function MetRequirement({ requirement: { label, state, endDate }, periodEndDate,
       role="listitem"
       accessible
       aria-label={line.spokenText ?? line.text}
-      style={[styles.metItem, isCompact && styles.gridCell]}
+      style={[styles.metItem, isGrid && styles.gridCell]}
     >
       <Icon name={line.icon} size={18} color={line.iconColor} />
       <AppText variant="detail" style={styles.text}>
@@ -69,6 +70,8 @@ export default function RequirementList({ student, requirements, periodEndDate, 
   const { showMenu } = useFeedback();
   const { openFix, sheet } = useFixNavigation();
   const medicalRequiredOption = useMedicalRequiredOption(student);
+  const { isStacked } = useResponsiveLayout();
+  const isGrid = isCompact && !isStacked;
   const metRequirements = requirements.filter(isRequirementMet);
   const unmetRequirements = requirements.filter((requirement) => !isRequirementMet(requirement));
 
@@ -87,13 +90,13 @@ export default function RequirementList({ student, requirements, periodEndDate, 
   return (
     <View style={styles.list}>
       {metRequirements.length > 0 && (
-        <View role="list" style={[styles.metList, isCompact && styles.grid]}>
+        <View role="list" style={[styles.metList, isGrid && styles.grid]}>
           {metRequirements.map((requirement) => (
             <MetRequirement
               key={requirement.kind}
               requirement={requirement}
               periodEndDate={periodEndDate}
-              isCompact={isCompact}
+              isGrid={isGrid}
             />
           ))}
         </View>
@@ -115,7 +118,7 @@ const styles = StyleSheet.create({
   metList: { gap: SPACING.sm, marginBottom: 2 },
   grid: { flexDirection: "row", flexWrap: "wrap" },
   gridCell: { flexGrow: 1, flexBasis: 150, minWidth: "45%" },
-  metItem: { flexDirection: "row", gap: 6 },
+  metItem: { flexDirection: "row", alignItems: "center", gap: 6 },
   unmetItem: {
     flexDirection: "row",
     alignItems: "center",

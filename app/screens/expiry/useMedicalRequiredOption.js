@@ -22,7 +22,7 @@ export default function useMedicalRequiredOption(student) {
 
   return {
     label: wasRequired ? "No medical required" : "Medical required",
-    subtitle: wasRequired ? "For a sport, glider or balloon student" : "Track this student's medical again",
+    subtitle: wasRequired ? "For a sport, glider or balloon student" : "Track this student’s medical again",
     icon: "medkit-outline",
     onPress: toggleRequired,
   };

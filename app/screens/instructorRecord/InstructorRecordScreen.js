@@ -17,7 +17,7 @@ import { useStudentRecordsList } from "../../../context/useRecords";
 import { buildInstructorRecord } from "../../../domain/instructorRecord/entries";
 import RecordEntryRow from "./RecordEntryRow";
 
-const TITLE = "Instructor record";
+const TITLE = "Instructor Record";
 const EMPTY_VIEWS = {
   soloEntries: {
     icon: "airplane-outline",

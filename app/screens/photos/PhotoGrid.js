@@ -1,17 +1,15 @@
 import { Children } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { SPACING } from "../../../constants/theme";
 
-/** From this text size on, a word such as "Endorsement" no longer fits half of a phone's width. */
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
-
-/** Lays out PhotoCards in two columns. */
+/** Lays out PhotoCards in two columns, or in one with large text. */
 export default function PhotoGrid({ children }) {
-  const { fontScale } = useWindowDimensions();
+  const { isStacked } = useResponsiveLayout();
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, fontScale >= SINGLE_COLUMN_FONT_SCALE && styles.fullWidthCell]}>{child}</View>
+        <View style={[styles.cell, isStacked && styles.fullWidthCell]}>{child}</View>
       ))}
     </View>
   );

@@ -26,7 +26,7 @@ export default function SignedCopyScreen({ route }) {
   if (!endorsement?.imageIds.includes(imageId))
     return isLeaving ? <Screen /> : <DeletedRecordScreen recordName="photo" />;
   return (
-    <Screen title="Signed copy">
+    <Screen title="Signed Copy">
       <PhotoViewer imageId={imageId} label={`Signed copy of ${endorsement.title}`} />
       <BottomBar>
         <Button label="Delete photo" icon="trash-outline" variant="destructiveText" onPress={confirmDelete} />

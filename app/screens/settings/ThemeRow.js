@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import ChipGroup from "../../../components/ChipGroup";
 import IconTile from "../../../components/IconTile";
+import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { SPACING } from "../../../constants/theme";
 import { useServices } from "../../../context/ServicesContext";
 import usePreference from "../../../context/usePreference";
@@ -8,18 +9,16 @@ import useRunWithRetry from "../../../context/useRunWithRetry";
 import { toOptions } from "../../../domain/forms";
 
 const THEME_OPTIONS = toOptions({ system: "System", light: "Light", dark: "Dark" });
-/** On a narrower screen, the three chips fit on one line only without the icon. */
-const MIN_WIDTH_WITH_ICON = 360;
 
 export default function ThemeRow() {
   const { preferences } = useServices();
   const runWithRetry = useRunWithRetry();
   const theme = usePreference("theme", "system");
-  const { width } = useWindowDimensions();
+  const { isCompact, isStacked } = useResponsiveLayout();
 
   return (
     <View style={styles.row}>
-      {width >= MIN_WIDTH_WITH_ICON && <IconTile icon="contrast-outline" />}
+      {!isCompact && !isStacked && <IconTile icon="contrast-outline" />}
       <ChipGroup
         label="Theme"
         isLabelHidden

@@ -1,14 +1,14 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText";
 import Touchable from "../../../components/Touchable";
+import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from "../../../constants/theme";
 import { useTheme } from "../../../context/ThemeContext";
-import useIsCompact from "./useIsCompact";
 
 /** sections maps each section's name to { label }. The bar scrolls sideways when the labels do not fit. */
 export default function SectionBar({ sections, section, onSelect }) {
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
+  const { isCompact, isStacked } = useResponsiveLayout();
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
       <ScrollView
@@ -29,7 +29,7 @@ export default function SectionBar({ sections, section, onSelect }) {
             >
               <View style={styles.label}>
                 <AppText
-                  variant={isCompact ? "caption" : "detail"}
+                  variant={isCompact || isStacked ? "caption" : "detail"}
                   weight="medium"
                   color={name === section ? "primary" : "textSecondary"}
                   maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

@@ -1,27 +1,25 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText";
 import ContentColumn from "../../../components/ContentColumn";
 import ProgressRing from "../../../components/ProgressRing";
+import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { STUDENT_STATUS_LABELS, TRAINING_PATH_LABELS } from "../../../constants/labels";
 import { SPACING } from "../../../constants/theme";
 import { useTheme } from "../../../context/ThemeContext";
 import { calculateCompletion } from "../../../domain/checklist/completion";
 import { getDisplayName } from "../../../domain/studentName";
+import { getTemplateLabel } from "../../../domain/templates/templateLabel";
 import { joinDetails } from "../../../domain/text";
 import StudentAvatar from "../../common/StudentAvatar";
 import HeaderButtons from "./HeaderButtons";
 import TrainingStatus from "./TrainingStatus";
-import useIsCompact from "./useIsCompact";
 
 const LONG_NAME_LENGTH = 22;
-/** With large type, the ring wraps under the text instead of squeezing it below this width. */
-const MIN_TEXT_WIDTH = 110;
 
 export default function StudentHeader({ studentRecords, template, onShowDetails }) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const isCompact = useIsCompact();
+  const { isCompact, isStacked } = useResponsiveLayout();
   const { student } = studentRecords;
   const name = getDisplayName(student);
   const { percentage } = calculateCompletion(studentRecords, template);
@@ -33,12 +31,12 @@ export default function StudentHeader({ studentRecords, template, onShowDetails 
       />
       <ContentColumn style={styles.content}>
         <View style={styles.summary}>
-          <StudentAvatar student={student} size={isCompact ? 48 : 64} />
-          <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          {!isStacked && <StudentAvatar student={student} size={isCompact ? 48 : 64} />}
+          <View style={styles.text}>
             <AppText
               role="heading"
               aria-level={1}
-              variant={isCompact || name.length > LONG_NAME_LENGTH ? "heading" : "title"}
+              variant={isCompact || isStacked || name.length > LONG_NAME_LENGTH ? "heading" : "title"}
               color="onHeader"
               numberOfLines={3}
             >
@@ -48,7 +46,7 @@ export default function StudentHeader({ studentRecords, template, onShowDetails 
               {joinDetails(STUDENT_STATUS_LABELS[student.status], TRAINING_PATH_LABELS[student.trainingPath])}
             </AppText>
             <AppText variant="detail" color="onHeader" numberOfLines={3}>
-              {template?.name ?? "No template"}
+              {getTemplateLabel(template, student.trainingPath)}
             </AppText>
           </View>
           {percentage !== null && <ProgressRing percentage={percentage} label="Checklist completion" />}
@@ -64,6 +62,6 @@ export default function StudentHeader({ studentRecords, template, onShowDetails 
 const styles = StyleSheet.create({
   gradient: { pointerEvents: "none" },
   content: { gap: SPACING.md, paddingBottom: SPACING.lg, pointerEvents: "box-none" },
-  summary: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.md, pointerEvents: "none" },
-  text: { flexGrow: 1, flexShrink: 1 },
+  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md, pointerEvents: "none" },
+  text: { flex: 1 },
 });

@@ -5,29 +5,32 @@ import Card from "../../../components/Card";
 import ContentColumn from "../../../components/ContentColumn";
 import ProgressBar from "../../../components/ProgressBar";
 import StatusChip from "../../../components/StatusChip";
+import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { TRAINING_PATH_LABELS } from "../../../constants/labels";
 import { SPACING } from "../../../constants/theme";
 import { getDisplayName } from "../../../domain/studentName";
 import { listStudentBadges } from "../../../domain/studentSummary";
+import { getTemplateLabel } from "../../../domain/templates/templateLabel";
 import { joinDetails } from "../../../domain/text";
 import StudentAvatar from "../../common/StudentAvatar";
 
-/** Example: "Part 141 • Private Pilot • Stage 2". A path that the template's name repeats appears once. */
+/** Example: "Part 141 • Private Pilot • Stage 2". */
 function describeTraining({ student, template, stage }) {
   const pathLabel = TRAINING_PATH_LABELS[student.trainingPath];
-  const templateName = template?.name.replace(` (${pathLabel})`, "") ?? "No template";
+  const templateName = getTemplateLabel(template, student.trainingPath);
   return joinDetails(pathLabel, templateName, stage && `Stage\u00a0${stage}`);
 }
 
 function StudentRow({ summary, today, onPress }) {
   const { student, completion } = summary;
+  const { isStacked } = useResponsiveLayout();
   const hasPercentage = completion.percentage !== null;
   const badges = listStudentBadges(summary, today);
 
   return (
     <ContentColumn style={styles.cell}>
       <Card onPress={() => onPress(student.id)} style={styles.card}>
-        <StudentAvatar student={student} />
+        {!isStacked && <StudentAvatar student={student} />}
         <View style={styles.content}>
           <View style={styles.titleRow}>
             <AppText weight="medium" style={styles.name}>
@@ -61,5 +64,5 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", gap: SPACING.sm },
   name: { flex: 1 },
   bar: { marginTop: SPACING.sm },
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, marginTop: 10 },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 10 },
 });

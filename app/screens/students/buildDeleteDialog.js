@@ -4,12 +4,12 @@ import { getDisplayName } from "../../../domain/studentName";
 import { findRetentionRequirement } from "../../../domain/students/retention";
 import { formatCount } from "../../../domain/text";
 
-const DELETION_EFFECT = `Deleted records stay in Recently deleted for ${DELETED_RETENTION_DAYS} days, then are erased for good.`;
+const DELETION_EFFECT = `You have ${DELETED_RETENTION_DAYS} days to restore a deleted student.`;
 
 function describeRetention({ endorsementCount, endDate, hasTsaRecord }) {
   const rule = hasTsaRecord ? "5 years for TSA records" : "3 years, under 14 CFR 61.189";
   const endorsements = formatCount(endorsementCount, "endorsement");
-  return `This record has ${endorsements} that you must keep. Keep it through ${formatDate(endDate)} (${rule}).`;
+  return `You must keep ${endorsements} in this record through ${formatDate(endDate)} (${rule}).`;
 }
 
 /** Returns the showDialog request that confirms a delete. It resolves with "archive", "pdf", "delete" or undefined. */

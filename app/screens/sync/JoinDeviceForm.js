@@ -23,7 +23,7 @@ const FAILURE_MESSAGES = {
   unavailable: "Can’t reach the cloud right now. Nothing has changed. Try again in a few minutes.",
 };
 const MERGE_MESSAGE =
-  "The records on this device will be merged with the records for this key, and every device with the key will have them all. This can’t be undone.";
+  "This device already has records. Every device with this key will get both sets. This can’t be undone.";
 const REPLACED_KEY_MESSAGE = "This device will stop using its current sync key.";
 
 export default function JoinDeviceForm({ onJoined }) {

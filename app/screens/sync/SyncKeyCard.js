@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText";
 import Card from "../../../components/Card";
 import IconTile from "../../../components/IconTile";
+import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { RADIUS, SPACING } from "../../../constants/theme";
 import { useTheme } from "../../../context/ThemeContext";
 
@@ -12,6 +13,7 @@ function spellGroups(groups) {
 
 export default function SyncKeyCard({ syncKey }) {
   const { colors } = useTheme();
+  const { isStacked } = useResponsiveLayout();
   const groups = syncKey.split("-");
   return (
     <Card style={styles.card}>
@@ -28,7 +30,10 @@ export default function SyncKeyCard({ syncKey }) {
       </View>
       <View accessible role="group" aria-label={`Sync key: ${spellGroups(groups)}`} style={styles.groups}>
         {groups.map((group, index) => (
-          <View key={index} style={[styles.group, { backgroundColor: colors.surfaceInset }]}>
+          <View
+            key={index}
+            style={[styles.group, isStacked && styles.wideGroup, { backgroundColor: colors.surfaceInset }]}
+          >
             <AppText weight="semibold">{group}</AppText>
           </View>
         ))}
@@ -42,7 +47,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   headerText: { flex: 1 },
   groups: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
-  // Four groups to a line, and fewer when large text makes them wider.
+  // Four groups to a line, or two with large text.
   group: {
     flexGrow: 1,
     minWidth: "23%",
@@ -50,4 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.input,
   },
+  wideGroup: { minWidth: "48%" },
 });

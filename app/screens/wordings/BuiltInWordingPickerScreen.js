@@ -9,7 +9,7 @@ export default function BuiltInWordingPickerScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Duplicate a built-in" hasCancel>
+    <Screen title="Built-in Wordings" hasCancel>
       <WordingBrowser onSelect={duplicateWording} />
     </Screen>
   );

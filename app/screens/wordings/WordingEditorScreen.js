@@ -59,7 +59,7 @@ export default function WordingEditorScreen({ navigation, route }) {
   const body = parseBody(form.values.body);
 
   return (
-    <Screen title={wordingId ? "Edit wording" : "New wording"} hasCancel>
+    <Screen title={wordingId ? "Edit Wording" : "New Wording"} hasCancel>
       <PageScrollView footer={<Button label="Save wording" isBusy={form.isSaving} onPress={form.saveForm} />}>
         <TextField label="Title" placeholder="e.g. Club checkout" nextRef={bodyRef} {...bindTextField(form, "title")} />
         <BodyField ref={bodyRef} {...bindTextField(form, "body")} />

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Button from "../../../components/Button";
 import CardList from "../../../components/CardList";
-import IconButton from "../../../components/IconButton";
 import IconTile from "../../../components/IconTile";
 import ListRow from "../../../components/ListRow";
 import MessageView from "../../../components/MessageView";
@@ -45,13 +44,7 @@ function OwnWordingRow({ wording }) {
       title={title}
       subtitle={describeWording(wording)}
       leading={<IconTile icon="document-text-outline" />}
-      control={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={`Options for ${title}`}
-          onPress={() => showMenu({ title, options })}
-        />
-      }
+      onShowOptions={() => showMenu({ title, options })}
       onPress={editWording}
     />
   );
@@ -61,7 +54,7 @@ export default function WordingListScreen({ navigation }) {
   const ownWordings = useOwnWordings();
 
   return (
-    <Screen title="My wordings">
+    <Screen title="My Wordings">
       <PageScrollView
         footer={<Button label="New wording" icon="add" onPress={() => navigation.navigate("WordingEditor")} />}
       >
