@@ -1,6 +1,9 @@
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
+import { createServices } from "../services/createServices";
+import { createFakeStorage } from "../test/fakes/createFakeStorage";
 import { applyDevSettings } from "./applyDevSettings";
+import { simulateFontScale } from "./browser/simulateFontScale";
 import { createDevSettings } from "./createDevSettings";
 import DevRoot from "./DevRoot";
 
@@ -11,8 +14,14 @@ const { createEnvironment } =
 const environment = createEnvironment();
 const settings = createDevSettings(environment.launchOptions.settings);
 const adapters = applyDevSettings(environment.adapters, settings);
+if (environment.launchOptions.fontScale) simulateFontScale(environment.launchOptions.fontScale);
 
 // For browser tests and the debugger console.
-globalThis.shirttailDev = { adapters, settings };
+globalThis.shirttailDev = {
+  adapters,
+  settings,
+  /** Resolves with the services of a device that has the same sync key and no records yet. */
+  createSecondDevice: () => createServices({ ...adapters, storage: createFakeStorage() }),
+};
 
 registerRootComponent(() => <DevRoot environment={environment} adapters={adapters} settings={settings} />);

@@ -3,6 +3,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import buildPreview from "../../test/browser/support/buildPreview";
 import { findAxeViolations } from "../../test/browser/support/findAxeViolations";
+import { findSmallControls } from "../../test/browser/support/findSmallControls";
 import { launchPreview, VIEWPORTS } from "../../test/browser/support/launchPreview";
 import { listScenes, openScene, setColorScheme } from "./sceneRunner";
 
@@ -14,6 +15,7 @@ const { values: options } = parseArgs({
     widths: { type: "string", default: Object.keys(VIEWPORTS).join(",") },
     themes: { type: "string", default: "light,dark" },
     scale: { type: "string", default: "1" },
+    "font-scale": { type: "string" },
     axe: { type: "boolean", default: false },
   },
 });
@@ -24,14 +26,16 @@ function reportFailure(message) {
 }
 
 async function captureScene(preview, scene, width) {
-  const page = await openScene(preview.openApp, scene, { width, deviceScaleFactor: Number(options.scale) });
+  const fontScale = options["font-scale"] && Number(options["font-scale"]);
+  const page = await openScene(preview.openApp, scene, { width, fontScale, deviceScaleFactor: Number(options.scale) });
   for (const theme of options.themes.split(",")) {
-    const fileName = `${scene.name}-${width}-${theme}.png`;
+    const fileName = `${scene.name}-${width}-${theme}${fontScale ? `-text${fontScale * 100}` : ""}.png`;
     await setColorScheme(page, theme);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
     console.log(fileName);
     if (options.axe) (await findAxeViolations(page)).forEach((violation) => reportFailure(violation));
   }
+  if (options.axe) (await findSmallControls(page)).forEach((violation) => reportFailure(violation));
 }
 
 async function captureScenes() {

@@ -16,6 +16,12 @@ export async function openStudent(page, name, sectionName) {
   if (sectionName) await openTab(page, sectionName);
 }
 
+/** Opens Settings and waits until it reports a finished sync. */
+export async function waitUntilSynced(page) {
+  await openTab(page, "Settings");
+  await page.getByText("Up to date").waitFor();
+}
+
 /** Enters `date` (YYYY-MM-DD) in the open date picker and confirms it. */
 export async function chooseDate(page, date) {
   await page.getByLabel("Type a date").fill(date);

@@ -1,4 +1,4 @@
-import { openStudent, pressButton } from "../steps";
+import { openStudent, openTab, pressButton } from "../steps";
 
 async function openNewStudent(page) {
   await pressButton(page, "Add student");
@@ -44,6 +44,13 @@ export default [
     },
   },
   {
+    name: "form-discard",
+    async run(page) {
+      await fillFromContact(page, "Skip");
+      await pressButton(page, "Cancel");
+    },
+  },
+  {
     name: "form-details",
     async run(page) {
       await fillFromContact(page, "Ben Carter");
@@ -60,6 +67,14 @@ export default [
   },
   { name: "delete", run: (page) => openDeleteDialog(page, "Noah Kim") },
   { name: "delete-retention", run: (page) => openDeleteDialog(page, "Maya Okafor") },
+  {
+    name: "deleted-list-empty",
+    options: { sampleData: false },
+    async run(page) {
+      await openTab(page, "Settings");
+      await pressButton(page, /^Recently deleted/);
+    },
+  },
   {
     name: "deleted-list",
     async run(page) {

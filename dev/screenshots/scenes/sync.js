@@ -1,4 +1,4 @@
-import { openTab, pressButton } from "../steps";
+import { openTab, pressButton, waitUntilSynced } from "../steps";
 
 const UNKNOWN_KEY = "000G-40R4-0M30-E209-185G-R38E-1YZ4-BJS6";
 const OFFLINE_OPTIONS = { settings: { isOffline: true } };
@@ -25,11 +25,6 @@ function breakCloudMethod(page, methodName, errorCode) {
     },
     [methodName, errorCode],
   );
-}
-
-async function waitUntilSynced(page) {
-  await openSettings(page);
-  await page.getByText("Up to date").waitFor();
 }
 
 function syncWithBrokenCloud(errorCode) {

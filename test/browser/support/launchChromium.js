@@ -16,5 +16,6 @@ export function launchChromium() {
   if (!executablePath) {
     throw new Error(`None of ${EXECUTABLE_NAMES.join(", ")} is on the PATH. Install one, or set CHROMIUM_PATH.`);
   }
-  return chromium.launch({ executablePath, args: ["--disable-gpu", "--disable-quic"] });
+  // Hinting rounds glyph advances to whole pixels, so text would wrap differently than on a phone.
+  return chromium.launch({ executablePath, args: ["--disable-gpu", "--disable-quic", "--font-render-hinting=none"] });
 }

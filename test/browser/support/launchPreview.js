@@ -57,6 +57,7 @@ export async function launchPreview() {
      * - now: the local date and time at launch.
      * - cloud: "fake" (in memory, private to the page), "none" or "emulators".
      * - settings: simulated device conditions; see dev/createDevSettings.js.
+     * - fontScale: the simulated text size setting, where 2 is 200%.
      */
     async openApp({
       sampleData = false,
@@ -67,6 +68,7 @@ export async function launchPreview() {
       isControlHidden = true,
       width = 390,
       deviceScaleFactor = 1,
+      fontScale,
       colorScheme = "light",
       reducedMotion = "reduce",
     } = {}) {
@@ -94,6 +96,7 @@ export async function launchPreview() {
         cloud,
         notificationPermission,
         isControlHidden,
+        fontScale,
         settings: { clockOffsetMs, ...settings },
         ...(cloud === "emulators" && readEmulatorOptions()),
       };
