@@ -29,7 +29,7 @@ export default function Banner({ message, icon = "alert-circle", tone = "warning
         >
           {message}
         </AppText>
-        {action && <LinkButton {...action} color={color} isUnderlined />}
+        {action && <LinkButton {...action} color={color} isUnderlined style={styles.action} />}
       </View>
       {onDismiss && <IconButton icon="close" size={20} label="Dismiss" color={color} onPress={onDismiss} />}
     </View>
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     marginLeft: SPACING.md,
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 100, paddingVertical: SPACING.md },
+  action: { paddingVertical: SPACING.md },
   messageAboveAction: { flexBasis: "100%", paddingBottom: 0, marginBottom: -SPACING.sm },
 });

@@ -1,7 +1,6 @@
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { createServices } from "../services/createServices";
-import { createFakeStorage } from "../test/fakes/createFakeStorage";
 import { applyDevSettings } from "./applyDevSettings";
 import { simulateFontScale } from "./browser/simulateFontScale";
 import { createDevSettings } from "./createDevSettings";
@@ -17,11 +16,6 @@ const adapters = applyDevSettings(environment.adapters, settings);
 if (environment.launchOptions.fontScale) simulateFontScale(environment.launchOptions.fontScale);
 
 // For browser tests and the debugger console.
-globalThis.shirttailDev = {
-  adapters,
-  settings,
-  /** Resolves with the services of a device that has the same sync key and no records yet. */
-  createSecondDevice: () => createServices({ ...adapters, storage: createFakeStorage() }),
-};
+globalThis.shirttailDev = { adapters, settings, createServices };
 
 registerRootComponent(() => <DevRoot environment={environment} adapters={adapters} settings={settings} />);

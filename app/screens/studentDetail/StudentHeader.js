@@ -38,7 +38,7 @@ export default function StudentHeader({ studentRecords, template, onShowDetails 
               aria-level={1}
               variant={isCompact || isStacked || name.length > LONG_NAME_LENGTH ? "heading" : "title"}
               color="onHeader"
-              numberOfLines={3}
+              numberOfLines={6}
             >
               {name}
             </AppText>

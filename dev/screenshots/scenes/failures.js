@@ -11,10 +11,18 @@ async function replaceStudentPartition(page, text) {
   await reloadApp(page);
 }
 
-/** Deletes every record of recordType on a second device, and waits until this device shows the deletion. */
+/** Deletes every record of recordType on a second device with the same sync key, and waits for the deletion to show. */
 async function deleteOnSecondDevice(page, recordType) {
   await page.evaluate(async (type) => {
-    const { store, sync, calendar } = await globalThis.shirttailDev.createSecondDevice();
+    const { adapters, createServices } = globalThis.shirttailDev;
+    const emptyStorage = {
+      getItem: async () => null,
+      setItem: async () => {},
+      multiGet: async (keys) => keys.map((key) => [key, null]),
+      multiRemove: async () => {},
+      getAllKeys: async () => [],
+    };
+    const { store, sync, calendar } = await createServices({ ...adapters, storage: emptyStorage });
     await sync.syncNow();
     const changes = { deleted: true, ...(type === "student" && { deletedAt: calendar.getNow().toISOString() }) };
     for (const record of store.exportTables()[type]) {
