@@ -61,7 +61,7 @@ export function createDocumentSchema(today) {
           createError({ message: `This medical can’t run past ${formatDate(lastDate)}. Check the date.` })
         );
       }),
-    examDate: createPastDateSchema("The exam date can't be in the future."),
-    courseDate: createPastDateSchema("The course date can't be in the future."),
+    examDate: createPastDateSchema("The exam date can’t be in the future."),
+    courseDate: createPastDateSchema("The course date can’t be in the future."),
   });
 }

@@ -15,6 +15,7 @@ export const STATUS_STYLES = {
   closed: { tone: "neutral", icon: "archive" },
 };
 
+const MAX_DAYS_PER_YEAR = 366;
 const UNMET_REQUIREMENT_STYLE = { tone: "warning", icon: "warning" };
 
 const CLOSED_REASON_LABELS = {
@@ -34,10 +35,13 @@ const REQUIRED_GROUP_NAMES = {
   soloCrossCountryTraining: "cross-country training",
 };
 
-/** Examples: "12 days left", "Last day", "18 days ago". */
+/** Examples: "12 days left", "Last day", "18 days ago", "Over 4 years left". */
 export function formatDaysLeft(daysLeft) {
   if (daysLeft === 0) return "Last day";
-  return `${formatCount(Math.abs(daysLeft), "day")} ${daysLeft > 0 ? "left" : "ago"}`;
+  const dayCount = Math.abs(daysLeft);
+  const yearCount = Math.floor(dayCount / MAX_DAYS_PER_YEAR);
+  const duration = yearCount >= 2 ? `Over ${yearCount} years` : formatCount(dayCount, "day");
+  return `${duration} ${daysLeft > 0 ? "left" : "ago"}`;
 }
 
 function describeUnmetRequirement({ lapsedRequiredGroups = [], missingRequiredGroups = [], isForFutureUse }) {

@@ -17,7 +17,7 @@ import ValueFields from "./ValueFields";
 function getTitle({ bundleId, renewedEndorsementId }, entries) {
   if (bundleId) return BUNDLES_BY_ID[bundleId].title;
   if (entries[0].wording.id === "soloRenewal") return BUNDLES_BY_ID.soloRenewal.title;
-  return renewedEndorsementId ? "Renewal" : "New endorsement";
+  return renewedEndorsementId ? "Renewal" : "New Endorsement";
 }
 
 function getIssueLabel({ entries, signer }) {
@@ -46,7 +46,7 @@ export default function EndorsementForm({ studentRecords, params }) {
 
   return (
     <Screen title={getTitle(params, entries)}>
-      <PageScrollView footer={issueButton}>
+      <PageScrollView footer={entries.length > 0 && issueButton}>
         {Boolean(errors.profile) && (
           <Banner tone="error" message={errors.profile} action={{ label: "Edit profile", onPress: openProfile }} />
         )}

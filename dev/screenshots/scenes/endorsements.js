@@ -49,6 +49,18 @@ export default [
   { name: "picker-search", run: runSteps(openPicker("Maximiliana"), enterQuery("61.93")) },
   { name: "picker-no-results", run: runSteps(openPicker("Maya"), enterQuery("zeppelin")) },
   { name: "editor-renewal", run: openRenewal },
+  {
+    name: "editor-carried-over",
+    run: runSteps(
+      openRenewal,
+      (page) => page.getByRole("textbox", { name: "Wording" }).press("Control+End"),
+      (page) => page.keyboard.insertText(" Valid for two weeks."),
+      issueAndConfirm,
+      (page) => page.getByRole("button", { name: "Save PDF" }).waitFor(),
+      pressButton("Back"),
+      pressButton("Renew"),
+    ),
+  },
   { name: "editor-bundle", run: openEditor("Noah", "First solo") },
   { name: "editor-bundle-texts", run: runSteps(openEditor("Priya", "Checkride,"), scrollToText("Issue date")) },
   { name: "editor-no-rating", run: openEditor("Noah", "Checkride,") },

@@ -54,8 +54,8 @@ describe("createDocumentSchema", () => {
   test.each([
     [{}, "Enter the date, or add a photo of the medical."],
     [{ type: "logbookPage" }, "Add a photo of the document."],
-    [{ examDate: "2027-03-02", expiresAt: "2029-03-31" }, "The exam date can't be in the future."],
-    [{ courseDate: "2027-03-02", expiresAt: "2029-03-31" }, "The course date can't be in the future."],
+    [{ examDate: "2027-03-02", expiresAt: "2029-03-31" }, "The exam date can’t be in the future."],
+    [{ courseDate: "2027-03-02", expiresAt: "2029-03-31" }, "The course date can’t be in the future."],
     [{ examDate: "2027-01-12", expiresAt: "2027-01-11" }, "This date is before the exam date."],
     [{ ...CALCULATED_MEDICAL, expiresAt: "2032-02-01" }, "The exam works out to Jan 31, 2032."],
     [{ expiresAt: "2032-04-01" }, "This medical can’t run past Mar 31, 2032."],

@@ -1,5 +1,5 @@
 import { getEndorsementStatuses } from "../../../domain/status/endorsementStatus";
-import { describeStatus, getRequirementNote, getStatusChip } from "../../../domain/status/statusLabels";
+import { describeStatus, formatDaysLeft, getRequirementNote, getStatusChip } from "../../../domain/status/statusLabels";
 import { buildEndorsement, buildStudentRecords } from "../../support/builders";
 
 const solo = buildEndorsement({ issuedAt: "2027-03-01" });
@@ -56,4 +56,11 @@ test.each([
 ])("the chip shows no date while the required solo is %s", (_, solos) => {
   const statuses = getEndorsementStatuses(buildStudentRecords({ endorsements: [...solos, classB] }), "2027-05-18");
   expect(getStatusChip(statuses.get(classB.id), "2027-05-18")).toMatchObject({ tone: "warning", label: "No solo" });
+});
+
+test.each([
+  [731, "731 days left"],
+  [1719, "Over 4 years left"],
+])("%i remaining days read %j", (daysLeft, expectedText) => {
+  expect(formatDaysLeft(daysLeft)).toBe(expectedText);
 });
