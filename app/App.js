@@ -41,7 +41,7 @@ export default function App({ adapters }) {
           {services ? (
             <ServicesContext value={services}>
               <ThemeProvider appearance={adapters.appearance}>
-                <ErrorBoundary log={services.log}>
+                <ErrorBoundary log={services.log} store={services.store}>
                   <DateTimePickerContext value={adapters.dateTimePicker}>
                     <FeedbackProvider>
                       <RootNavigator />

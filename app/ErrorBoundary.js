@@ -8,6 +8,17 @@ export default class ErrorBoundary extends Component {
     return { hasFailed: true };
   }
 
+  /** A malformed record can fail a render before the store has verified it. */
+  componentDidMount() {
+    this.unsubscribe = this.props.store.subscribe(({ source }) => {
+      if (source === "repair") this.setState({ hasFailed: false });
+    });
+  }
+
+  componentWillUnmount() {
+    this.unsubscribe();
+  }
+
   componentDidCatch(error) {
     this.props.log.error("Render failed", { error });
   }

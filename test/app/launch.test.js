@@ -1,6 +1,8 @@
 import { render, screen } from "@testing-library/react-native";
 import App from "../../app/App";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
+import { buildStudent } from "../support/builders";
+import { createTestServices } from "../support/createTestServices";
 import { pressButton } from "../support/interactions";
 import { renderApp, restartApp } from "../support/renderApp";
 
@@ -27,6 +29,17 @@ test("does not repeat the corrupt partition notice once it is dismissed", async 
   await pressButton("Dismiss");
   await restartApp(adapters);
   expect(screen.queryByText(/records on this device were damaged/)).toBeNull();
+});
+
+test("opens although a malformed record fails the first render", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const { adapters } = await createTestServices({ seed: { students: [buildStudent()] } });
+  const partition = JSON.parse(adapters.storage.values.get(STUDENT_KEY));
+  partition.tables.student[0].lastName = null;
+  adapters.storage.values.set(STUDENT_KEY, JSON.stringify(partition));
+  const { services } = await renderApp({ adapters });
+  expect(services.log.exportText()).toContain("Render failed");
+  expect(screen.getByText(/records on this device were damaged/)).toBeOnTheScreen();
 });
 
 test("asks for an update when a partition has a newer formatVersion", async () => {

@@ -57,6 +57,13 @@ describe("a student that a merge takes past the size of one storage value", () =
     expect(Math.max(...byteCounts)).toBeLessThanOrEqual(ANDROID_MAX_VALUE_BYTES);
   });
 
+  test.each([1, 2, 3])("keeps its records when write %i of an edit fails", async (writeNumber) => {
+    const expectedEvents = listEvents(phone);
+    phone.adapters.storage.failNthWrite(writeNumber);
+    await Promise.allSettled([phone.services.events.deleteEvent(STUDENT_ID, expectedEvents[0].id)]);
+    expect(listEvents(await relaunchDevice(phone))).toEqual(expectedEvents);
+  });
+
   test("can be backed up and restored", async () => {
     await restoreArchiveBytes(phone, await createArchiveBytes(phone));
     expect(listEvents(await relaunchDevice(phone))).toHaveLength(121);

@@ -39,6 +39,12 @@ describe("version 1 storage", () => {
     expect(invalidFieldNames).toEqual([]);
   });
 
+  test("passes verification with nothing quarantined", async () => {
+    const { store } = await loadStorageDump();
+    await store.verifyRecords();
+    expect(store.getLoadProblems().quarantinedCount).toBe(0);
+  });
+
   test("keeps its unsynced edits dirty", async () => {
     const { store } = await loadStorageDump();
     expect(store.countDirtyRecords()).toBe(5);

@@ -12,6 +12,7 @@ import {
 } from "../../support/sync/devices";
 
 const DAY_MS = 24 * 60 * 60_000;
+const ALL_EDIT_TYPES = ["editField", "addEvent", "toggleItem", "delete", "undelete", "purge", "restore"];
 const RUN_OPTIONS = { seed: 1, numRuns: 150 };
 
 /** Each injects one fault into the next sync of device. */
@@ -143,10 +144,22 @@ test("the same property fails when the server does not check the head", async ()
 });
 
 test("three devices converge through deletes, undeletes, purges and restores", async () => {
-  const editTypes = ["editField", "addEvent", "toggleItem", "delete", "undelete", "purge", "restore"];
-  const property = fc.asyncProperty(generateHistory(editTypes), async (history) => {
+  const property = fc.asyncProperty(generateHistory(ALL_EDIT_TYPES), async (history) => {
     const { devices } = await simulateDevices(createFakeCloudServer(), history);
     return hasConverged(devices);
+  });
+
+  expect((await fc.check(property, RUN_OPTIONS)).counterexample).toBeNull();
+});
+
+test("no history of deletes, undeletes, purges and restores stores a record that fails verification", async () => {
+  const property = fc.asyncProperty(generateHistory(ALL_EDIT_TYPES), async (history) => {
+    const { devices } = await simulateDevices(createFakeCloudServer(), history);
+    const relaunchedDevices = await Promise.all(devices.map((device) => device.relaunch()));
+    await syncDevices(...relaunchedDevices);
+    return relaunchedDevices.every(
+      ({ store, sync }) => store.getLoadProblems().quarantinedCount + sync.getStatus().unreadableCount === 0,
+    );
   });
 
   expect((await fc.check(property, RUN_OPTIONS)).counterexample).toBeNull();
