@@ -3,12 +3,14 @@ import { StyleSheet, TextInput } from "react-native";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../constants/theme";
 import { useTheme } from "../context/ThemeContext";
 import FieldFrame from "./FieldFrame";
+import useControlledText from "./useControlledText";
 import useInputTheme from "./useInputTheme";
 
 /** With nextRef, the return key reads Next and moves the focus there. Other props, ref included, go to TextInput. */
 export default function TextField({ label, error, hint, nextRef, onFocus, onBlur, style, inputStyle, ...inputProps }) {
   const { colors } = useTheme();
   const { themeProps, textStyle } = useInputTheme();
+  const controlledTextProps = useControlledText(inputProps);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.inputBorder;
   const borderColor = error ? colors.error : validBorderColor;
@@ -34,6 +36,7 @@ export default function TextField({ label, error, hint, nextRef, onFocus, onBlur
         {...themeProps}
         {...returnKeyProps}
         {...inputProps}
+        {...controlledTextProps}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[
