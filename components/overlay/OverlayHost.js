@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import OverlayLayer from "./OverlayLayer";
 
 export const OverlayHostContext = createContext(null);
+export const IsOverlayOpenContext = createContext(false);
 
 /**
  * Draws sheets and dialogs above children. They are plain views, because iOS refuses to present a system picker, a
@@ -25,7 +26,7 @@ export default function OverlayHost({ children }) {
   return (
     <OverlayHostContext value={host}>
       <View role="main" aria-hidden={isCovered} inert={isCovered} collapsable={false} style={styles.content}>
-        {children}
+        <IsOverlayOpenContext value={isCovered}>{children}</IsOverlayOpenContext>
       </View>
       {Object.entries(layersById).map(([id, layer]) => (
         <OverlayLayer key={id} {...layer} id={id} isTop={id === topLayerId} onClosed={host.removeLayer} />

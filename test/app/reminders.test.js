@@ -64,6 +64,25 @@ describe("tapping a notification", () => {
     await act(async () => adapters.notifications.simulateTap({}));
     expect(await screen.findByRole("heading", { name: "Upcoming" })).toBeOnTheScreen();
   });
+
+  async function tapDuringSheet() {
+    const { adapters } = await renderApp({ seed });
+    await pressButton(/Maya Okafor/);
+    await pressTab("Documents");
+    await pressButton("Add document");
+    await act(async () => adapters.notifications.simulateTap({}));
+  }
+
+  test("leaves an open sheet open", async () => {
+    await tapDuringSheet();
+    expect(screen.getByRole("heading", { name: "Add document" })).toBeOnTheScreen();
+  });
+
+  test("opens its screen once the sheet closes", async () => {
+    await tapDuringSheet();
+    await pressButton("Close");
+    expect(await screen.findByRole("heading", { name: "Upcoming" })).toBeOnTheScreen();
+  });
 });
 
 describe("lead days", () => {

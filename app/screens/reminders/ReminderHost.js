@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useContext, useEffect } from "react";
+import { IsOverlayOpenContext } from "../../../components/overlay/OverlayHost";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
 import useReminderState from "../../../context/useReminderState";
@@ -19,6 +20,7 @@ export default function ReminderHost() {
   const { reminders, store } = useServices();
   const { confirmAction } = useFeedback();
   const { shouldAskPermission } = useReminderState();
+  const isOverlayOpen = useContext(IsOverlayOpenContext);
 
   useEffect(() => {
     if (!shouldAskPermission) return;
@@ -27,18 +29,19 @@ export default function ReminderHost() {
     );
   }, [confirmAction, reminders, shouldAskPermission]);
 
-  useEffect(
-    () =>
-      reminders.subscribeToTaps((data) => {
-        if (data?.studentId && store.getStudentRecords(data.studentId)) {
-          const params = { studentId: data.studentId, section: SOURCE_SECTIONS[data.sourceType] };
-          navigation.dispatch(StackActions.push("StudentDetail", params));
-        } else {
-          navigation.dispatch(StackActions.popTo("Tabs", { screen: "Upcoming" }));
-        }
-      }),
-    [navigation, reminders, store],
-  );
+  // Navigating under a sheet would discard its input, abort a backup, or leave the sheet over another student's screen.
+  // subscribeToTaps delivers the tap that arrived while there was no subscriber.
+  useEffect(() => {
+    if (isOverlayOpen) return undefined;
+    return reminders.subscribeToTaps((data) => {
+      if (data?.studentId && store.getStudentRecords(data.studentId)) {
+        const params = { studentId: data.studentId, section: SOURCE_SECTIONS[data.sourceType] };
+        navigation.dispatch(StackActions.push("StudentDetail", params));
+      } else {
+        navigation.dispatch(StackActions.popTo("Tabs", { screen: "Upcoming" }));
+      }
+    });
+  }, [isOverlayOpen, navigation, reminders, store]);
 
   return null;
 }
