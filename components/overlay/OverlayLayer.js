@@ -51,11 +51,22 @@ export default function OverlayLayer({ id, label, isSheet, isOpen, isTop, onDism
       style={[StyleSheet.absoluteFill, styles.layer]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, !isOpen && styles.closing]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom safe area that a sheet reserves.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.fill, !isOpen && styles.closing]}
+      >
         <View
           style={[styles.fill, isSheet ? styles.sheetArea : styles.dialogArea, { paddingTop: insets.top + SPACING.xl }]}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
+          <Pressable
+            accessible={false}
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onDismiss()}
+            style={StyleSheet.absoluteFill}
+          />
           <Animated.View
             style={[
               styles.panel,
