@@ -9,6 +9,9 @@ import {
   randomUUID,
 } from "expo-crypto";
 
+const IV_BYTE_COUNT = 12;
+const TAG_BYTE_COUNT = 16;
+
 /** Every binary argument and result is a Uint8Array. */
 export const crypto = {
   createId: () => randomUUID(),
@@ -18,7 +21,7 @@ export const crypto = {
 
   digestSha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
 
-  /** Encrypts with AES-GCM; resolves with a random 12-byte IV, the ciphertext and the 16-byte tag, concatenated. */
+  /** Encrypts with AES-GCM; resolves with a random IV, the ciphertext and the tag, concatenated. */
   async encrypt(keyBytes, plaintext, additionalData) {
     const key = await AESEncryptionKey.import(keyBytes);
     const sealedData = await aesEncryptAsync(plaintext, key, { additionalData });
@@ -28,6 +31,8 @@ export const crypto = {
   /** Rejects when `keyBytes`, `sealed` or `additionalData` differs from what `encrypt` used. */
   async decrypt(keyBytes, sealed, additionalData) {
     const key = await AESEncryptionKey.import(keyBytes);
-    return aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData });
+    const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData });
+    // On Android 9 and older, expo-crypto returns an output buffer that is TAG_BYTE_COUNT longer than the plaintext.
+    return plaintext.subarray(0, sealed.length - IV_BYTE_COUNT - TAG_BYTE_COUNT);
   },
 };

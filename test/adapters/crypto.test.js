@@ -1,5 +1,6 @@
 import "./support/mockNativeModules";
 import { hex } from "@scure/base";
+import ExpoCryptoAES from "expo-crypto/build/aes/ExpoCryptoAES";
 import { strToU8 } from "fflate";
 import { crypto } from "../../adapters/crypto";
 
@@ -8,6 +9,13 @@ const PLAINTEXT = Uint8Array.of(1, 2, 3);
 
 test("decrypts what it encrypted", async () => {
   const sealed = await crypto.encrypt(KEY_BYTES, PLAINTEXT, strToU8("student/1"));
+
+  expect(await crypto.decrypt(KEY_BYTES, sealed, strToU8("student/1"))).toEqual(PLAINTEXT);
+});
+
+test("drops the 16 bytes that Android 9 appends to a plaintext", async () => {
+  const sealed = await crypto.encrypt(KEY_BYTES, PLAINTEXT, strToU8("student/1"));
+  jest.spyOn(ExpoCryptoAES, "decryptAsync").mockResolvedValueOnce(Uint8Array.of(...PLAINTEXT, ...new Uint8Array(16)));
 
   expect(await crypto.decrypt(KEY_BYTES, sealed, strToU8("student/1"))).toEqual(PLAINTEXT);
 });
