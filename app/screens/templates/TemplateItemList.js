@@ -18,8 +18,15 @@ export default function TemplateItemList({ items, actions, header, footer, onEdi
   const { haptics } = useServices().device;
   const [isDragging, setIsDragging] = useState(false);
   const isStationaryDragRef = useRef(false);
+  // The list resets these values only after a reorder. Stale ones would displace the next row that is lifted.
+  const animatedValuesRef = useRef(null);
+
+  function storeAnimatedValues(animatedValues) {
+    animatedValuesRef.current = animatedValues;
+  }
 
   function handleDragBegin() {
+    animatedValuesRef.current.touchTranslate.set(0);
     isStationaryDragRef.current = true;
     setIsDragging(true);
     haptics.playLightImpact();
@@ -32,8 +39,12 @@ export default function TemplateItemList({ items, actions, header, footer, onEdi
   /** A slow tap on a handle starts a drag, so a drag that goes nowhere opens the menu as the tap would have. */
   function handleDragEnd({ data, from, to }) {
     setIsDragging(false);
-    if (from !== to) actions.setItems(data);
-    else if (isStationaryDragRef.current) actions.openItemMenu(data[from]);
+    if (from === to) {
+      animatedValuesRef.current.activeIndexAnim.set(-1);
+      if (isStationaryDragRef.current) actions.openItemMenu(data[from]);
+    } else {
+      actions.setItems(data);
+    }
     isStationaryDragRef.current = false;
   }
 
@@ -65,6 +76,7 @@ export default function TemplateItemList({ items, actions, header, footer, onEdi
       windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      onAnimValInit={storeAnimatedValues}
       onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={handleDragMove}
       onDragEnd={handleDragEnd}
