@@ -12,6 +12,7 @@ import { files } from "./files";
 import { haptics } from "./haptics";
 import { imageEncoder } from "./imageEncoder";
 import { imagePicker } from "./imagePicker";
+import { keepAwake } from "./keepAwake";
 import { linking } from "./linking";
 import { mediaStore } from "./mediaStore";
 import { network } from "./network";
@@ -39,6 +40,7 @@ export function createDeviceAdapters(cloudOptions) {
     haptics,
     imageEncoder,
     imagePicker,
+    keepAwake,
     linking,
     mediaStore,
     network,

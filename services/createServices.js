@@ -26,13 +26,13 @@ export async function createServices(adapters) {
   const media = createMediaService({ adapters, ...core });
   const sync = createSyncService({ adapters, ...core });
   const dependencies = { adapters, ...core, media, sync };
-  const { appInfo, clipboard, haptics, linking } = adapters;
+  const { appInfo, clipboard, haptics, keepAwake, linking } = adapters;
 
   return {
     ...core,
     media,
     sync,
-    device: { appInfo, clipboard, haptics, linking },
+    device: { appInfo, clipboard, haptics, keepAwake, linking },
     backup: createBackupService(dependencies),
     checklist: createChecklistService(dependencies),
     documents: createDocumentService(dependencies),

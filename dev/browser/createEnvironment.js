@@ -9,6 +9,7 @@ import { network } from "../../adapters/network";
 import { createFakeAppearance } from "../../test/fakes/createFakeAppearance";
 import { createFakeCloudServer } from "../../test/fakes/createFakeCloudServer";
 import { createFakeHaptics } from "../../test/fakes/createFakeHaptics";
+import { createFakeKeepAwake } from "../../test/fakes/createFakeKeepAwake";
 import { createFakeSplashScreen } from "../../test/fakes/createFakeSplashScreen";
 import { buildEmulatorOptions, getEmulatorHost } from "../emulatorOptions";
 import { contacts } from "./contacts";
@@ -59,6 +60,7 @@ export function createEnvironment() {
     haptics: createFakeHaptics(),
     imageEncoder,
     imagePicker,
+    keepAwake: createFakeKeepAwake(),
     linking,
     mediaStore,
     network,

@@ -52,6 +52,16 @@ test("a cancelled share is reported as not saved", async () => {
   expect(screen.getByText("No backup yet")).toBeOnTheScreen();
 });
 
+test("the screen stays awake only while a backup runs", async () => {
+  const { adapters } = await openBackupScreen(await createDevice());
+  adapters.mediaStore.setDelay(300);
+  await pressButton("Back up now");
+  expect(adapters.keepAwake.isActive()).toBe(true);
+  adapters.mediaStore.setDelay(0);
+  await screen.findByText("Backup saved");
+  expect(adapters.keepAwake.isActive()).toBe(false);
+});
+
 test("Cancel stops a backup in progress", async () => {
   const { adapters } = await openBackupScreen(await createDevice());
   adapters.mediaStore.setDelay(300);

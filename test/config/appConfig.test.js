@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { existsSync, readFileSync } from "node:fs";
-import { dependencies } from "../../package.json";
+import { dependencies, reanimated } from "../../package.json";
 
 let ios;
 let android;
@@ -71,4 +71,9 @@ test("Android storage may grow to 256 MB", () => {
     key: "AsyncStorage_db_size_in_MB",
     value: "256",
   });
+});
+
+// With this flag on, Reanimated 4.5.1 resets an open sheet to its off-screen position after the camera pauses the app.
+test("Reanimated keeps the styles of finished animations", () => {
+  expect(reanimated.staticFeatureFlags.FORCE_REACT_RENDER_FOR_SETTLED_ANIMATIONS).toBe(false);
 });

@@ -10,6 +10,7 @@ import { createFakeFiles } from "./createFakeFiles";
 import { createFakeHaptics } from "./createFakeHaptics";
 import { createFakeImageEncoder } from "./createFakeImageEncoder";
 import { createFakeImagePicker } from "./createFakeImagePicker";
+import { createFakeKeepAwake } from "./createFakeKeepAwake";
 import { createFakeLinking } from "./createFakeLinking";
 import { createFakeMediaStore } from "./createFakeMediaStore";
 import { createFakeNetwork } from "./createFakeNetwork";
@@ -39,6 +40,7 @@ export function createFakeAdapters({ now = DEFAULT_NOW, files = createFakeFiles(
     haptics: createFakeHaptics(),
     imageEncoder: createFakeImageEncoder(),
     imagePicker: createFakeImagePicker(),
+    keepAwake: createFakeKeepAwake(),
     linking: createFakeLinking(),
     mediaStore: createFakeMediaStore(),
     network: createFakeNetwork(),

@@ -10,7 +10,7 @@ import { useServices } from "../../../context/ServicesContext";
  * resolves with null when the operation was cancelled or another one is running, or after showing its error.
  */
 export default function useOperation() {
-  const { log } = useServices();
+  const { device, log } = useServices();
   const { showDialog } = useFeedback();
   const controllerRef = useRef(null);
   const [phase, setPhase] = useState(null);
@@ -28,7 +28,10 @@ export default function useOperation() {
     controllerRef.current = new AbortController();
     handleProgress({ phase: "starting" });
     const options = { signal: controllerRef.current.signal, onProgress: handleProgress };
+    // A locked screen suspends the app, and the system may then terminate it.
+    device.keepAwake.activate();
     const [{ status, value: result, reason: error }] = await Promise.allSettled([operation(options)]);
+    device.keepAwake.deactivate();
     controllerRef.current = null;
     setPhase(null);
 
