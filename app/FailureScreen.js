@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button from "../components/Button";
 import MessageView from "../components/MessageView";
 import SkyHeader from "../components/SkyHeader";
+import { SPACING } from "../constants/theme";
 import { useTheme } from "../context/ThemeContext";
 
 /** Replaces the whole app when it cannot load or render. */
@@ -10,7 +11,7 @@ export default function FailureScreen({ title, message, onRetry }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View role="main" style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.header }]}>
+    <View role="main" style={[styles.screen, { paddingTop: insets.top + SPACING.lg, backgroundColor: colors.header }]}>
       <ScrollView
         style={{ backgroundColor: colors.background }}
         contentContainerStyle={{ paddingBottom: insets.bottom }}

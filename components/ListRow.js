@@ -19,6 +19,7 @@ export default function ListRow({
   leading,
   trailing,
   control,
+  optionsLabel = `Options for ${title}`,
   onShowOptions,
   children,
   ...bodyProps
@@ -55,13 +56,15 @@ export default function ListRow({
         </View>
         {hasChevron && <Icon name="chevron-forward" />}
       </Body>
-      {control && <View style={isControlBelow ? styles.controlBelow : styles.control}>{control}</View>}
+      {control && (
+        <View style={isControlBelow ? styles.controlBelow : !onShowOptions && styles.control}>{control}</View>
+      )}
       {onShowOptions && (
         <IconButton
           icon="ellipsis-horizontal"
           size={18}
           color="inputBorder"
-          label={`Options for ${title}`}
+          label={optionsLabel}
           onPress={onShowOptions}
         />
       )}

@@ -48,7 +48,7 @@ export default function SettingsTab({ navigation }) {
         <ListRow
           leading={<IconTile icon="reader-outline" />}
           title="Instructor record"
-          subtitle="Solo and test sign-offs, for 61.189"
+          subtitle="Solo and test sign-offs, for § 61.189"
           onPress={() => navigation.navigate("InstructorRecord")}
         />
       </CardList>

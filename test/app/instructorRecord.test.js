@@ -29,7 +29,7 @@ test("explains an empty record", async () => {
 
 test("shows a test endorsement with its result", async () => {
   await openRecord(SEED);
-  await pressRadio("Tests (1)");
+  await pressRadio("Tests 1");
   expect(screen.getByText("Pass • Feb 10, 2027")).toBeOnTheScreen();
 });
 

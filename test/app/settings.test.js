@@ -73,7 +73,7 @@ describe("Help & Support", () => {
     await openSettings();
     await pressButton("Help & Support");
     expect(screen.getByText(/not a logbook, and it does not replace your judgment/)).toBeOnTheScreen();
-    expect(screen.getByText(/holds only ids, record types, times and encrypted data/)).toBeOnTheScreen();
+    expect(screen.getByText(/holds only IDs, record types, times and encrypted data/)).toBeOnTheScreen();
     expect(screen.getByText("Shirttail version 1.0.0")).toBeOnTheScreen();
   });
 

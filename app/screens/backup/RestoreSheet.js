@@ -22,7 +22,7 @@ export default function RestoreSheet({ manifest, summary, onRestore, onAddPhotos
   const hasMissingImages = missingImageCount > 0;
   const photosHint = hasMissingImages
     ? `Adds ${formatCount(missingImageCount, "photo")} and changes no records.`
-    : "Your records need none of its photos.";
+    : "This backup has no photos to add.";
 
   return (
     <BottomSheet title="Restore a backup" onClose={onClose}>
@@ -39,7 +39,7 @@ export default function RestoreSheet({ manifest, summary, onRestore, onAddPhotos
           onPress={onAddPhotos}
         />
       </FieldFrame>
-      <FieldFrame hint="Replaces your records with the backup’s.">
+      <FieldFrame hint="Replaces your records with those in the backup.">
         <Button
           label="Restore everything"
           icon="refresh"

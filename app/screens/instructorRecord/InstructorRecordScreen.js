@@ -47,7 +47,7 @@ export default function InstructorRecordScreen() {
         <PageScrollView>
           <MessageView
             title="Nothing to keep yet"
-            message="14 CFR 61.189 has you keep a record of solo and test endorsements for 3 years. Each one you issue is added here."
+            message="14 CFR 61.189 requires a 3-year record of your solo and test endorsements. Each one you issue is added here."
           />
         </PageScrollView>
       </Screen>
@@ -55,8 +55,8 @@ export default function InstructorRecordScreen() {
   }
 
   const listOptions = [
-    { value: "soloEntries", label: `Solo (${soloEntries.length})` },
-    { value: "testEntries", label: `Tests (${testEntries.length})` },
+    { value: "soloEntries", label: `Solo ${soloEntries.length}` },
+    { value: "testEntries", label: `Tests ${testEntries.length}` },
   ];
   return (
     <Screen title={TITLE}>
@@ -68,8 +68,7 @@ export default function InstructorRecordScreen() {
         ListHeaderComponent={
           <ContentColumn style={styles.header}>
             <AppText variant="detail" color="textSecondary">
-              What 14 CFR 61.189 has you keep for 3 years. Archived students are included, and endorsements signed by
-              others are not.
+              Your 3-year record for 14 CFR 61.189. It lists what you signed, including for archived students.
             </AppText>
             <ChipGroup
               label="Endorsements"

@@ -50,7 +50,7 @@ export default function ReminderSettingsScreen() {
             How far ahead
           </AppText>
           <AppText variant="detail" color="textSecondary">
-            Counted back from the last valid day. Choose as many as you like; changes apply at once.
+            Counted back from the last valid day. Choose as many as you like.
           </AppText>
           <View role="group" aria-label="Reminder days" style={styles.chips}>
             {normalizeLeadDays([...SUGGESTED_LEAD_DAYS, ...reminderLeadDays, ...toggledDays]).map((dayCount) => (
@@ -81,7 +81,7 @@ export default function ReminderSettingsScreen() {
           <ListRow
             leading={<IconTile icon="phone-portrait-outline" />}
             title="Set on this device"
-            subtitle="They need no signal. Open Shirttail once a month so that later ones get set."
+            subtitle="They need no signal. Open Shirttail once a month to keep them coming."
           />
         </CardList>
       </PageScrollView>

@@ -77,6 +77,6 @@ export const HELP_TOPICS = [
 
 export const PRIVACY_PARAGRAPHS = [
   "Shirttail has no account, ads or analytics, and shares nothing unless you send a file yourself.",
-  "Records are encrypted on this device before they sync. The sync service, Google’s Firebase, holds only ids, record types, times and encrypted data. Neither Google nor the developer has the key that reads it.",
+  "Records are encrypted on this device before they sync. The sync service, Google’s Firebase, holds only IDs, record types, times and encrypted data. Neither Google nor the developer has the key that reads it.",
   "Photos stay on this device and in your backups. Contacts, the camera and the photo library are used only for what you pick.",
 ];

@@ -35,7 +35,7 @@ export default function BuiltInTemplateScreen({ navigation, route }) {
         </View>
         <AppText>{description}</AppText>
         <AppText variant="detail" color="textSecondary">
-          Built-in templates are read-only. A duplicate is yours to change.
+          Read-only. Duplicate it to make changes.
         </AppText>
       </Card>
       <GroupHeading

@@ -4,10 +4,10 @@ import { formatCount } from "../../../domain/text";
 import useDeleteAndLeave from "../photos/useDeleteAndLeave";
 
 function describeDeletion(studentCount) {
-  if (studentCount === 0) return "No student uses this template. This cannot be undone.";
+  if (studentCount === 0) return "No student uses this template. This can’t be undone.";
   return (
     `${formatCount(studentCount, "student")} will have no template. Their completed items and notes stay on record ` +
-    "under Earlier training. This cannot be undone."
+    "under Earlier training. This can’t be undone."
   );
 }
 

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText";
-import IconButton from "../../../components/IconButton";
 import ListRow from "../../../components/ListRow";
 import StatusChip from "../../../components/StatusChip";
 import Touchable from "../../../components/Touchable";
+import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { SPACING } from "../../../constants/theme";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { formatShortDate } from "../../../domain/dates";
@@ -20,6 +20,7 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
   const { sourceType, record, student, futureRenewal } = item;
   const navigation = useNavigation();
   const { showMenu } = useFeedback();
+  const { isStacked } = useResponsiveLayout();
   const renewal = getRenewal(sourceType, record, item);
   const title = student ? getDisplayName(student) : getItemTitle(item);
   const endText = `${item.status === "expired" ? "Ended" : "Ends"} ${formatShortDate(item.expiresAt, today)}`;
@@ -40,30 +41,21 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
       leading={<RowAvatar student={student} />}
       trailing={renewal ? null : chip}
       control={
-        <View style={styles.controls}>
-          {renewal && (
-            <Touchable
-              aria-label={`${dayCountText}. ${renewal.label}: ${title}, ${subtitle}`}
-              onPress={openRenewal}
-              style={styles.renewButton}
-            >
-              <View>{chip}</View>
-              <AppText variant="detail" weight="medium" color="primary">
-                {renewal.label}
-              </AppText>
-            </Touchable>
-          )}
-          {student && (
-            <IconButton
-              icon="ellipsis-vertical"
-              size={18}
-              label={`Options for ${title}, ${subtitle}`}
-              onPress={showOptions}
-              style={styles.menuButton}
-            />
-          )}
-        </View>
+        renewal && (
+          <Touchable
+            aria-label={`${dayCountText}. ${renewal.label}: ${title}, ${subtitle}`}
+            onPress={openRenewal}
+            style={isStacked ? styles.stackedRenewButton : styles.renewButton}
+          >
+            <View>{chip}</View>
+            <AppText variant="detail" weight="medium" color="primary">
+              {renewal.label}
+            </AppText>
+          </Touchable>
+        )
       }
+      optionsLabel={`Options for ${title}, ${subtitle}`}
+      onShowOptions={student ? showOptions : undefined}
       onPress={student ? openStudent : openRenewal}
       onLongPress={student ? showOptions : undefined}
     >
@@ -77,14 +69,14 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: "row", alignItems: "center" },
-  menuButton: { marginHorizontal: -SPACING.md },
-  renewButton: {
-    maxWidth: 124,
-    alignItems: "flex-end",
-    justifyContent: "center",
-    gap: SPACING.xs,
-    paddingVertical: 10,
-    paddingRight: SPACING.xs,
+  renewButton: { alignItems: "flex-end", justifyContent: "center", gap: SPACING.xs, paddingVertical: 10 },
+  stackedRenewButton: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+    paddingBottom: SPACING.md,
   },
 });
