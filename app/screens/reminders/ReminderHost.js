@@ -9,7 +9,7 @@ import { SOURCE_SECTIONS } from "../expiry/sourceSections";
 const PERMISSION_CONFIRMATION = {
   title: "Get a reminder before it expires?",
   message:
-    "Shirttail can remind you at 9:00 AM before a solo, a medical or your own date runs out. It sends no other notifications.",
+    "Shirttail can remind you at 9:00 AM before a solo, a medical or your instructor privileges run out. It sends no other notifications.",
   confirmLabel: "Turn on reminders",
   cancelLabel: "Not now",
 };
