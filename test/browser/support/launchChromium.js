@@ -2,7 +2,8 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import { chromium } from "playwright-core";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+/** The headless shell comes first, because it opens a page faster than the full browser. */
+const EXECUTABLE_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 function findExecutableOnPath() {
   return process.env.PATH.split(path.delimiter)
