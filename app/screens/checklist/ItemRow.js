@@ -28,7 +28,6 @@ export default function ItemRow({ item, progress, gateStatus, isNext, onSetCompl
 
   return (
     <>
-      {" "}
       <View style={styles.row}>
         <Touchable
           role="checkbox"

@@ -18,14 +18,13 @@ export default function NextItemButton({ item, onPress }) {
       style={[styles.button, { backgroundColor: colors.primaryTint }]}
     >
       <View style={[styles.text, !isStacked && styles.inlineText]}>
-        {" "}
         <AppText variant="detail" weight="medium" color="primary">
           Next up
         </AppText>
         <AppText variant="detail" numberOfLines={1} style={styles.title}>
           {item.title}
         </AppText>
-      </View>{" "}
+      </View>
       <Icon name="arrow-down" color="primary" />
     </Touchable>
   );
