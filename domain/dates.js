@@ -2,7 +2,7 @@
 // An "instant" is a Date or an ISO 8601 string.
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { millisecondsInDay } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
 import { isExists } from "date-fns/isExists";
@@ -43,7 +43,8 @@ export function getCalendarMonthsEnd(date, monthCount) {
 
 /** Returns a negative count when endDate is before startDate. */
 export function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(toLocalInstant(endDate), toLocalInstant(startDate));
+  // Date.parse gives both dates the same offset in every time zone, so the difference is a whole number of days.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Example: "May 30, 2027". */

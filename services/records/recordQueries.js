@@ -22,20 +22,26 @@ function hasSoftDeletedStudent(partition) {
   return Boolean(student?.deleted) && !isTombstone(partition.versions[student.id]);
 }
 
-/** Wraps listElements so that it returns the previous array while the elements are identical. */
-function stabilizeList(listElements) {
+/** Wraps listElements so that it runs once per revision, and returns the previous array while the elements are identical. */
+function cacheList(getRevision, listElements) {
   let previous = [];
+  let previousRevision = null;
   return () => {
+    if (getRevision() === previousRevision) return previous;
+    previousRevision = getRevision();
     const next = listElements();
     if (next.length !== previous.length || next.some((element, index) => element !== previous[index])) previous = next;
     return previous;
   };
 }
 
-/** The read methods of the record store, over partitions: a Map by id. Results keep their identity until they change. */
-export function createRecordQueries(partitions) {
-  const listViews = (isIncluded, getView) =>
-    [...partitions.values()].filter(isIncluded).map((partition) => getView(partition.tables));
+/**
+ * The read methods of the record store, over partitions: a Map by id. getRevision() must change whenever that Map does.
+ * Results keep their identity until they change.
+ */
+export function createRecordQueries(partitions, getRevision) {
+  const createListQuery = (isIncluded, getView) =>
+    cacheList(getRevision, () => [...partitions.values()].filter(isIncluded).map(({ tables }) => getView(tables)));
   const getGeneralTable = (recordType) => partitions.get(GENERAL_PARTITION_ID)?.tables[recordType];
 
   return {
@@ -55,9 +61,9 @@ export function createRecordQueries(partitions) {
 
     getInstructor: () => getGeneralTable("instructor")?.[0] ?? DEFAULT_INSTRUCTOR,
     listOwnWordings: () => listVisibleRecords(getGeneralTable("wording")),
-    listOwnTemplates: stabilizeList(() => listViews(hasVisibleTemplate, getTemplateView)),
-    listStudentRecords: stabilizeList(() => listViews(hasVisibleStudent, getStudentRecordsView)),
-    listDeletedStudentRecords: stabilizeList(() => listViews(hasSoftDeletedStudent, getStudentRecordsView)),
+    listOwnTemplates: createListQuery(hasVisibleTemplate, getTemplateView),
+    listStudentRecords: createListQuery(hasVisibleStudent, getStudentRecordsView),
+    listDeletedStudentRecords: createListQuery(hasSoftDeletedStudent, getStudentRecordsView),
 
     /** Returns the plain records by record type: all visible ones, and soft-deleted students with their children. */
     exportTables() {

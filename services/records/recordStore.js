@@ -32,9 +32,15 @@ export async function loadRecordStore({ adapters, log }) {
   const enqueueWrite = createSerialQueue();
   const loadedPartitionIds = [...partitions.keys()];
   let verification = null;
+  let revision = 0;
   let lastEditTimestampMs = Math.max(0, ...[...partitions.values()].map((partition) => partition.lastEditTimestampMs));
 
   const getPartition = (partitionId) => partitions.get(partitionId) ?? EMPTY_PARTITION;
+
+  function setPartition(partitionId, partition) {
+    partitions.set(partitionId, partition);
+    revision += 1;
+  }
 
   /** The timestamp exceeds every one that this device has seen, whatever its clock says. */
   function createEditContext() {
@@ -46,7 +52,7 @@ export async function loadRecordStore({ adapters, log }) {
   async function savePartition(partitionId, changedPartition, { isSizeLimited = false } = {}) {
     const partition = trackDeletion(changedPartition, adapters.clock.getNow());
     await partitionStorage.writePartition(partitionId, partition, isSizeLimited ? getPartition(partitionId) : null);
-    partitions.set(partitionId, partition);
+    setPartition(partitionId, partition);
     lastEditTimestampMs = Math.max(lastEditTimestampMs, partition.lastEditTimestampMs);
   }
 
@@ -73,7 +79,7 @@ export async function loadRecordStore({ adapters, log }) {
     const repairedPartition = omitMalformedRecords(partition, partitionId);
     if (repairedPartition === partition) return;
     await partitionStorage.quarantineValue(partitionId, JSON.stringify(partition), repairedPartition);
-    partitions.set(partitionId, repairedPartition);
+    setPartition(partitionId, repairedPartition);
     emitter.emit({ source: "repair" });
   }
 
@@ -97,7 +103,7 @@ export async function loadRecordStore({ adapters, log }) {
   }
 
   return {
-    ...createRecordQueries(partitions),
+    ...createRecordQueries(partitions, () => revision),
     getLoadProblems: partitionStorage.getLoadProblems,
     subscribe: emitter.subscribe,
 
@@ -157,7 +163,7 @@ export async function loadRecordStore({ adapters, log }) {
           const context = partitions.has(partitionId) ? editContext : backdatedContext;
           return trackDeletion(restorePartition(getPartition(partitionId), entries, context), editContext.now);
         });
-        restoredPartitions.forEach((partition, partitionId) => partitions.set(partitionId, partition));
+        restoredPartitions.forEach((partition, partitionId) => setPartition(partitionId, partition));
         emitter.emit({ source: "restore" });
       }),
   };
