@@ -39,6 +39,9 @@ const ITERATOR_HELPER_SELECTOR =
 const DYNAMIC_LOG_MESSAGE_SELECTOR =
   "CallExpression:matches([callee.object.name='log'], [callee.object.property.name='log'])" +
   "[callee.property.name=/^(info|warn|error)$/][arguments.0.type!='Literal']";
+/** Prettier turns a space between two tags into {" "}. */
+const RAW_STRING_SELECTOR =
+  ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal";
 
 module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "build/", "coverage/", "android/", "ios/"]),
@@ -68,6 +71,7 @@ module.exports = defineConfig([
         "error",
         { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
         { selector: DYNAMIC_LOG_MESSAGE_SELECTOR, message: "A log message must be a string literal." },
+        { selector: RAW_STRING_SELECTOR, message: "React Native renders a string only inside Text." },
       ],
     },
   },

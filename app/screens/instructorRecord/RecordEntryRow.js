@@ -8,7 +8,7 @@ import { formatDate } from "../../../domain/dates";
 import { getResultChip, NO_TEST_CHIP, VOID_CHIP } from "../../../domain/instructorRecord/chips";
 import { getFullName } from "../../../domain/studentName";
 import { joinDetails } from "../../../domain/text";
-import StudentAvatar from "../../common/StudentAvatar";
+import RowAvatar from "../../common/RowAvatar";
 
 function listChips({ isVoid, attempts }) {
   if (isVoid) return [VOID_CHIP];
@@ -27,7 +27,7 @@ export default function RecordEntryRow({ entry }) {
   const chips = listChips(entry);
   return (
     <ListRow
-      leading={<StudentAvatar student={student} size={40} />}
+      leading={<RowAvatar student={student} />}
       title={getFullName(student)}
       subtitle={entry.title}
       onPress={() => navigation.navigate("EndorsementDetail", { studentId: student.id, endorsementIds })}

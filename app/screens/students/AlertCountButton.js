@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },

@@ -12,8 +12,8 @@ import { getItemTitle } from "../../../domain/status/itemLabels";
 import { getRenewal } from "../../../domain/status/renewal";
 import { formatDaysLeft, STATUS_STYLES } from "../../../domain/status/statusLabels";
 import { getDisplayName } from "../../../domain/studentName";
+import RowAvatar from "../../common/RowAvatar";
 import { SOURCE_SECTIONS } from "../expiry/sourceSections";
-import RowAvatar from "./RowAvatar";
 
 /** entry is an expired or expiring item. Its menu is the one that the item's row has on Student Detail. */
 export default function ExpiryRow({ entry: item, today, listOptions, openFix }) {

@@ -3,7 +3,7 @@ import LinkButton from "../../../components/LinkButton";
 import ListRow from "../../../components/ListRow";
 import { formatShortDate } from "../../../domain/dates";
 import { getDisplayName } from "../../../domain/studentName";
-import RowAvatar from "./RowAvatar";
+import RowAvatar from "../../common/RowAvatar";
 
 /** entry is the summary of a student with a failed or discontinued checkride and no next attempt scheduled. */
 export default function RetestRow({ entry: { student, unscheduledRetest }, today }) {

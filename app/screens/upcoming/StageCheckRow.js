@@ -4,7 +4,7 @@ import ListRow from "../../../components/ListRow";
 import { formatShortDate, toLocalDate } from "../../../domain/dates";
 import { getDisplayName } from "../../../domain/studentName";
 import { joinDetails } from "../../../domain/text";
-import RowAvatar from "./RowAvatar";
+import RowAvatar from "../../common/RowAvatar";
 
 function describeProgress({ latestEvent, sinceDate }, today) {
   if (!latestEvent) return sinceDate && `since ${formatShortDate(sinceDate, today)}`;

@@ -1,6 +1,6 @@
-import IconTile from "../../../components/IconTile";
-import useResponsiveLayout from "../../../components/useResponsiveLayout";
-import StudentAvatar from "../../common/StudentAvatar";
+import IconTile from "../../components/IconTile";
+import useResponsiveLayout from "../../components/useResponsiveLayout";
+import StudentAvatar from "./StudentAvatar";
 
 /** student is null for the instructor. Renders nothing where a small phone or large text needs the width for the name. */
 export default function RowAvatar({ student }) {
