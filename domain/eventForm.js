@@ -8,6 +8,7 @@ import { applyDefaults } from "./records/schema";
 import { findUnscheduledRetest } from "./retestDeadline";
 import { findCurrentGateStatus, listGateItems } from "./stageGates";
 import { normalizeLine } from "./text";
+import { createLineSchema, createMultilineSchema } from "./textLength";
 
 const MAX_STAGE = 99;
 const MAX_SCORE = 100;
@@ -63,11 +64,9 @@ export function createEventFormSchema(today) {
     stage: defineDependentField(findStageError),
     rating: defineDependentField(findRatingError),
     date: defineDependentField((values) => findDateError(values, today)),
-    examiner: string().transform(normalizeLine).max(MAX_TITLE_LENGTH, `Use ${MAX_TITLE_LENGTH} characters or fewer.`),
+    examiner: createLineSchema(MAX_TITLE_LENGTH),
     score: defineDependentField(findScoreError),
-    notes: string()
-      .trim()
-      .max(MAX_TEXT_LENGTH, `Use ${MAX_TEXT_LENGTH.toLocaleString("en-US")} characters or fewer.`),
+    notes: createMultilineSchema(MAX_TEXT_LENGTH),
   });
 }
 

@@ -1,9 +1,6 @@
 import { object, string } from "yup";
-import { MAX_NAME_LENGTH } from "../constants/limits";
 import { normalizeLine } from "./text";
-
-const TOO_LONG_MESSAGE = `Use ${MAX_NAME_LENGTH} characters or fewer.`;
-const isWithinLimit = (text = "") => [...text].length <= MAX_NAME_LENGTH;
+import { SHORT_LINE_SCHEMA } from "./textLength";
 
 /** Example: "# 1234567 cfi" becomes "1234567CFI". */
 export function normalizeCertNumber(text) {
@@ -11,11 +8,8 @@ export function normalizeCertNumber(text) {
 }
 
 export const INSTRUCTOR_FORM_SCHEMA = object({
-  name: string().transform(normalizeLine).required("Enter your name.").test("max", TOO_LONG_MESSAGE, isWithinLimit),
-  certNumber: string()
-    .transform(normalizeCertNumber)
-    .required("Enter your certificate number.")
-    .test("max", TOO_LONG_MESSAGE, isWithinLimit),
+  name: SHORT_LINE_SCHEMA.required("Enter your name."),
+  certNumber: SHORT_LINE_SCHEMA.transform(normalizeCertNumber).required("Enter your certificate number."),
   certExpiry: string()
     .nullable()
     .when("certExpiryKind", {

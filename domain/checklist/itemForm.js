@@ -1,6 +1,7 @@
 import { object, string } from "yup";
 import { MAX_ITEM_NOTE_LENGTH } from "../../constants/limits";
 import { pickChangedValues } from "../forms";
+import { createMultilineSchema } from "../textLength";
 import { indexItemProgress } from "./progress";
 
 export function createItemFormSchema(today) {
@@ -8,9 +9,7 @@ export function createItemFormSchema(today) {
     completedAt: string()
       .nullable()
       .test("notFuture", "Choose today or an earlier date.", (date) => !date || date <= today),
-    note: string()
-      .trim()
-      .max(MAX_ITEM_NOTE_LENGTH, `Use ${MAX_ITEM_NOTE_LENGTH.toLocaleString("en-US")} characters or fewer.`),
+    note: createMultilineSchema(MAX_ITEM_NOTE_LENGTH),
   });
 }
 

@@ -2,6 +2,7 @@ import { MAX_ITEM_NOTE_LENGTH, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from "../../c
 import { PLACEHOLDERS } from "../../constants/placeholders";
 import { formatDate, getCalendarMonthsEnd, isValidDate } from "../dates";
 import { getSignerEndDate } from "../signer";
+import { formatLengthError } from "../textLength";
 import { PAST_DATE_FIELDS } from "./fields";
 import { findUnknownBlank, formatValue, listPlaceholderNames } from "./text";
 import { findMismatchedField } from "./textEdit";
@@ -11,7 +12,7 @@ const MAX_REVIEW_MONTH_COUNT = 12;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 function findLengthError(text, maxLength) {
-  return text.length > maxLength ? `Use ${maxLength.toLocaleString("en-US")} characters or fewer.` : null;
+  return text.length > maxLength ? formatLengthError(maxLength) : null;
 }
 
 function findDateError(name, { values, issuedAt, entries }) {

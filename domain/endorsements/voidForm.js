@@ -1,11 +1,8 @@
-import { boolean, object, string } from "yup";
+import { boolean, object } from "yup";
 import { MAX_ITEM_NOTE_LENGTH } from "../../constants/limits";
-import { normalizeLine } from "../text";
+import { createLineSchema } from "../textLength";
 
 export const VOID_SCHEMA = object({
-  reason: string()
-    .default("")
-    .transform(normalizeLine)
-    .max(MAX_ITEM_NOTE_LENGTH, `Use ${MAX_ITEM_NOTE_LENGTH.toLocaleString("en-US")} characters or fewer.`),
+  reason: createLineSchema(MAX_ITEM_NOTE_LENGTH).default(""),
   shouldReopenItems: boolean().default(false),
 });

@@ -3,7 +3,8 @@ import { object, string } from "yup";
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from "../../constants/limits";
 import { PLACEHOLDERS } from "../../constants/placeholders";
 import { BUILT_IN_WORDINGS_BY_CODE } from "../../constants/wordings";
-import { foldText, normalizeLine } from "../text";
+import { foldText } from "../text";
+import { createLineSchema, createMultilineSchema } from "../textLength";
 import { formatPeriod } from "./labels";
 import { listPlaceholderNames, renderSegments } from "./text";
 import { pickWordingRules } from "./wordings";
@@ -51,14 +52,9 @@ export function createWordingSchema(wording) {
   const regulatoryValidity = findRegulatoryValidity(wording);
   const kinds = regulatoryValidity ? [regulatoryValidity.kind] : Object.keys(VALIDITY_KIND_LABELS);
   return object({
-    title: string()
-      .transform(normalizeLine)
-      .required("Enter a title.")
-      .max(MAX_TITLE_LENGTH, `Use ${MAX_TITLE_LENGTH} characters or fewer.`),
-    body: string()
-      .trim()
+    title: createLineSchema(MAX_TITLE_LENGTH).required("Enter a title."),
+    body: createMultilineSchema(MAX_TEXT_LENGTH)
       .required("Enter the wording.")
-      .max(MAX_TEXT_LENGTH, `Use ${MAX_TEXT_LENGTH.toLocaleString("en-US")} characters or fewer.`)
       .test("knownPlaceholders", (body, { createError }) => {
         const token = body?.match(BRACED_TEXT)?.find((text) => !NAMES_BY_LOOKUP_KEY.has(toLookupKey(text)));
         return !token || createError({ message: () => `${token} isn’t a placeholder. Use the buttons to insert one.` });

@@ -1,30 +1,24 @@
 import { object, string } from "yup";
-import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from "../../constants/limits";
+import { MAX_TEXT_LENGTH } from "../../constants/limits";
 import { normalizeLine } from "../text";
+import { createMultilineSchema, SHORT_LINE_SCHEMA } from "../textLength";
 import { isValidEmail, normalizeEmail } from "./email";
 import { isValidPhone, normalizePhone } from "./phone";
 
-/** Counts code points, so that a character outside the Basic Multilingual Plane counts once. */
-const SHORT_LINE = string()
-  .transform(normalizeLine)
-  .test("max", `Use ${MAX_NAME_LENGTH} characters or fewer.`, (text = "") => [...text].length <= MAX_NAME_LENGTH);
-
 export const STUDENT_FORM_SCHEMA = object({
-  firstName: SHORT_LINE.required("Enter a first name."),
-  lastName: SHORT_LINE.required("Enter a last name."),
+  firstName: SHORT_LINE_SCHEMA.required("Enter a first name."),
+  lastName: SHORT_LINE_SCHEMA.required("Enter a last name."),
   email: string()
     .transform(normalizeEmail)
     .test("email", "Enter an email address like name@example.com.", (email) => !email || isValidEmail(email)),
-  phone: SHORT_LINE.transform(normalizePhone).test(
+  phone: SHORT_LINE_SCHEMA.transform(normalizePhone).test(
     "phone",
     "Enter a phone number, or leave this blank.",
     (phone) => !phone || isValidPhone(phone),
   ),
-  middleName: SHORT_LINE,
-  certNumber: SHORT_LINE,
-  notes: string()
-    .trim()
-    .max(MAX_TEXT_LENGTH, `Use ${MAX_TEXT_LENGTH.toLocaleString("en-US")} characters or fewer.`),
+  middleName: SHORT_LINE_SCHEMA,
+  certNumber: SHORT_LINE_SCHEMA,
+  notes: createMultilineSchema(MAX_TEXT_LENGTH),
 });
 
 /** photoUri is a newly picked photo that is not stored yet, or "". */

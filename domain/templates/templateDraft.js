@@ -1,24 +1,19 @@
 // A draft is a template in the editor: { name, pathType, rating, items }. Each item has its final id, and no order.
-import { object, string } from "yup";
+import { object } from "yup";
 import { MAX_NAME_LENGTH, MAX_TEMPLATE_ITEM_COUNT, MAX_TITLE_LENGTH } from "../../constants/limits";
-import { foldText, formatCount, normalizeLine } from "../text";
+import { foldText, formatCount } from "../text";
+import { createLineSchema } from "../textLength";
 
 export const EMPTY_DRAFT = { name: "", pathType: "part61", rating: null, items: [] };
 
 const ITEM_LIMIT_MESSAGE = `A template holds up to ${MAX_TEMPLATE_ITEM_COUNT} items.`;
 
 export const TEMPLATE_SCHEMA = object({
-  name: string()
-    .transform(normalizeLine)
-    .required("Enter a name.")
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+  name: createLineSchema(MAX_NAME_LENGTH).required("Enter a name."),
 });
 
 export const TEMPLATE_ITEM_SCHEMA = object({
-  title: string()
-    .transform(normalizeLine)
-    .required("Enter a title.")
-    .max(MAX_TITLE_LENGTH, `Use ${MAX_TITLE_LENGTH} characters or fewer.`),
+  title: createLineSchema(MAX_TITLE_LENGTH).required("Enter a title."),
 });
 
 export function createDraftItem({
