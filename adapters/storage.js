@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { splitIntoBatches } from "../domain/collections";
 
 // Android holds every value of one multiGet call in the Java heap, and a value can be 1.5 MB.
 const READ_BATCH_SIZE = 40;
@@ -9,8 +10,8 @@ export const storage = {
   setItem: (key, value) => AsyncStorage.setItem(key, value),
   async multiGet(keys) {
     const entries = [];
-    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
-      entries.push(...(await AsyncStorage.multiGet(keys.slice(index, index + READ_BATCH_SIZE))));
+    for (const batchKeys of splitIntoBatches(keys, READ_BATCH_SIZE)) {
+      entries.push(...(await AsyncStorage.multiGet(batchKeys)));
     }
     return entries;
   },

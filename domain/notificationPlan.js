@@ -1,3 +1,4 @@
+import { groupBy } from "./collections";
 import { memoizeByObject } from "./memoize";
 import { getReminderTime } from "./reminders";
 import { compareExpiryItems } from "./status/expiryItems";
@@ -5,7 +6,7 @@ import { describeItem } from "./status/itemLabels";
 import { getDisplayName } from "./studentName";
 
 /** iOS keeps 64 pending notifications and drops the rest. */
-export const MAX_NOTIFICATION_COUNT = 60;
+const MAX_NOTIFICATION_COUNT = 60;
 const MAX_BODY_LINE_COUNT = 4;
 
 function getOwnerName({ student }) {
@@ -37,11 +38,7 @@ function createNotification(date, reminders) {
  * data has a studentId only when the notification is about one student.
  */
 export function planNotifications(reminders, now) {
-  const remindersByDate = new Map();
-  for (const reminder of reminders) {
-    if (remindersByDate.has(reminder.date)) remindersByDate.get(reminder.date).push(reminder);
-    else remindersByDate.set(reminder.date, [reminder]);
-  }
+  const remindersByDate = groupBy(reminders, (reminder) => reminder.date);
   // Reminders are dated today or later, so at most the first morning has passed.
   return [...remindersByDate.keys()]
     .sort()

@@ -29,6 +29,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(" • ");
 }
 
+/** Example: "name, email and phone". */
+export function joinWithAnd(phrases) {
+  return [phrases.slice(0, -1).join(", "), phrases.at(-1)].filter(Boolean).join(" and ");
+}
+
 /** Compares by code unit, which is the chronological order of dates and ISO instants. */
 export function compareStrings(left, right) {
   if (left === right) return 0;

@@ -1,8 +1,8 @@
+import { findEarliestDate } from "../domain/dateOrder";
 import { listItemsToComplete, listItemsToReopen } from "../domain/endorsements/checklistItems";
 import { evaluateDraft } from "../domain/endorsements/evaluateDraft";
 import { findEndorsement } from "../domain/endorsements/history";
 import { validateEvaluation } from "../domain/endorsements/validateDraft";
-import { getEarlierDate } from "../domain/endorsements/values";
 import { VOID_SCHEMA } from "../domain/endorsements/voidForm";
 import { AppError } from "../domain/errors";
 import { saveItemProgress } from "./checklist";
@@ -42,7 +42,7 @@ export function createEndorsementService({ adapters, store, calendar, log }) {
         const context = getContext(studentId);
         const { studentRecords, template, today } = context;
         const firstCreatedAtMs = getNextCreatedAtMs(studentRecords.endorsements, adapters.clock.getNow());
-        const completedAt = getEarlierDate(draft.issuedAt, today);
+        const completedAt = findEarliestDate([draft.issuedAt, today]);
 
         return buildEndorsements(draft, context).map((endorsement, index) => {
           for (const item of listItemsToComplete(studentRecords, template, endorsement)) {

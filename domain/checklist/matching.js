@@ -1,3 +1,4 @@
+import { groupBy } from "../collections";
 import { normalizeLine } from "../text";
 
 function getMatchKey({ category, title, reference }) {
@@ -21,11 +22,7 @@ export function matchItems(sourceItems, targetItems) {
 }
 
 function pairIdenticalItems(sourceItems, targetItems) {
-  const targetItemsByKey = new Map();
-  for (const targetItem of targetItems) {
-    const key = getMatchKey(targetItem);
-    targetItemsByKey.set(key, [...(targetItemsByKey.get(key) ?? []), targetItem]);
-  }
+  const targetItemsByKey = groupBy(targetItems, getMatchKey);
   return sourceItems.flatMap((sourceItem) => {
     const targetItem = targetItemsByKey.get(getMatchKey(sourceItem))?.shift();
     return targetItem ? [{ sourceItem, targetItem }] : [];

@@ -1,3 +1,4 @@
+import { findEarliestDate } from "../dateOrder";
 import { formatDate, getCalendarMonthsEnd } from "../dates";
 
 /** 14 CFR 61.23(d): the period for solo flight and checkrides, which is the same for every class of medical. */
@@ -15,7 +16,7 @@ export function calculateMedicalExpiry({ expiryBasis, examDate, courseDate }) {
   if (!courseDate) return null;
   const courseEndDate = getCalendarMonthsEnd(courseDate, BASIC_MED_MONTH_COUNTS.course);
   const examEndDate = getCalendarMonthsEnd(examDate, BASIC_MED_MONTH_COUNTS.exam);
-  return courseEndDate < examEndDate ? courseEndDate : examEndDate;
+  return findEarliestDate([courseEndDate, examEndDate]);
 }
 
 /** Explains the result of calculateMedicalExpiry(values); returns null when there is none. */

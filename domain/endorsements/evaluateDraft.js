@@ -1,4 +1,5 @@
 import { TEST_KIND_LABELS } from "../../constants/ratings";
+import { findEarliestDate } from "../dateOrder";
 import { addDaysToDate, isValidDate } from "../dates";
 import { calculateExpiryDate } from "../expiry";
 import { normalizeCertNumber } from "../instructorForm";
@@ -60,12 +61,8 @@ function resolveEndDates({ id, validity }, { issuedAt, endDates }, { values, sup
   const carriedDayCount = isCarried ? getShortenedDayCount(superseded, validity) : null;
   const periodEnd = calculateExpiryDate(validity, anchorDate);
   if (carriedDayCount === null) return { periodEnd, endDate: endDates[id] ?? null, carriedDayCount };
-  const endDate = findEarliestDate(addDaysToDate(anchorDate, carriedDayCount), periodEnd, timeLimit?.endDate);
+  const endDate = findEarliestDate([addDaysToDate(anchorDate, carriedDayCount), periodEnd, timeLimit?.endDate]);
   return { periodEnd, endDate, carriedDayCount };
-}
-
-function findEarliestDate(...dates) {
-  return dates.filter(Boolean).sort()[0] ?? null;
 }
 
 function createEntry(wording, draft, { studentRecords, allValues, signer, rating, testKind }) {
@@ -86,7 +83,7 @@ function createEntry(wording, draft, { studentRecords, allValues, signer, rating
     rating: rating?.id ?? null,
     signer,
     issuedAt: draft.issuedAt,
-    expiresAt: findEarliestDate(dates.periodEnd, dates.endDate, timeLimit?.endDate),
+    expiresAt: findEarliestDate([dates.periodEnd, dates.endDate, timeLimit?.endDate]),
   };
   const inputText = getInputText(textEdit, renderedText);
   return { ...dates, wording, body, inputText, carriedText: renderText(carriedBody, values), timeLimit, endorsement };

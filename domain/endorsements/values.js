@@ -1,5 +1,6 @@
 import { PLACEHOLDERS } from "../../constants/placeholders";
 import { formatRetestName } from "../../constants/ratings";
+import { findEarliestDate } from "../dateOrder";
 import { getSignerEndDate } from "../signer";
 import { getFullName } from "../studentName";
 import {
@@ -14,13 +15,9 @@ import { listEarlierValues, listEndorsementsInScope } from "./history";
 /** Fields that default to the value in the student's latest endorsement. */
 const REMEMBERED_FIELDS = ["makeModel", "aircraftCategory", "pilotCertificateGrade", "pilotCertificateNumber"];
 
-export function getEarlierDate(firstDate, secondDate) {
-  return firstDate < secondDate ? firstDate : secondDate;
-}
-
 function resolveDate(name, { values, issuedAt }, today) {
   // Defaulting to a future issuedAt would count the period from training that has not taken place.
-  if (PAST_DATE_FIELDS.includes(name)) return getEarlierDate(values[name] ?? today, issuedAt);
+  if (PAST_DATE_FIELDS.includes(name)) return findEarliestDate([values[name] ?? today, issuedAt]);
   return values[name] ?? (name === "flightDate" ? issuedAt : "");
 }
 

@@ -1,4 +1,5 @@
 import { RATINGS_BY_ID } from "../../constants/ratings";
+import { groupBy } from "../collections";
 import { compareEventsByTime, getDisplayDate } from "../events";
 import { memoizeByObject } from "../memoize";
 import { compareEndorsements, getEndorsementRating } from "../status/scope";
@@ -20,12 +21,7 @@ function isOwnEndorsement({ signer }) {
 }
 
 function listGroups(elements, getKey) {
-  const groupsByKey = new Map();
-  for (const element of elements) {
-    const key = getKey(element);
-    groupsByKey.set(key, [...(groupsByKey.get(key) ?? []), element]);
-  }
-  return [...groupsByKey.values()];
+  return [...groupBy(elements, getKey).values()];
 }
 
 function createEntry(student, endorsements, title, attempts) {

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "../collections";
 import { markup } from "./markup";
 import { renderHeading } from "./page";
 
@@ -23,8 +24,7 @@ export function renderTable({ title, detail, columns, rows, emptyMessage, rowsPe
 
   const heading = renderHeading(title, detail);
   const headerCells = columns.map((column) => markup`<th style="width:${column.widthPercent}%">${column.title}</th>`);
-  const groups = Array.from({ length: Math.ceil(rows.length / rowsPerGroup) }, (_, groupIndex) => {
-    const groupRows = rows.slice(groupIndex * rowsPerGroup, (groupIndex + 1) * rowsPerGroup);
+  const groups = splitIntoBatches(rows, rowsPerGroup).map((groupRows, groupIndex) => {
     const bodyRows = groupRows.map((row) => renderRow(columns, row));
     const headingRow = groupIndex === 0 && markup`<tr class="group-header"><td>${heading}</td></tr>`;
     return markup`<tbody>${headingRow}<tr class="group-header">${headerCells}</tr>${bodyRows}</tbody>`;

@@ -1,4 +1,5 @@
 import { DELETED_RETENTION_DAYS } from "../../constants/limits";
+import { findLatestDate } from "../dateOrder";
 import { addDaysToDate, addMonthsToDate, toLocalDate } from "../dates";
 
 /** 14 CFR 61.189(c). */
@@ -51,8 +52,4 @@ function findLastTrainingDate({ endorsements, itemProgress, events }) {
     ...itemProgress.filter((progress) => progress.complete).map((progress) => progress.completedAt),
     ...events.filter((event) => event.result !== "pending").map((event) => toLocalDate(event.at)),
   ]);
-}
-
-function findLatestDate(dates) {
-  return dates.filter(Boolean).sort().at(-1);
 }

@@ -4,6 +4,7 @@ import { getImageFileName, getRecordsFileName, MANIFEST_FILE_NAME, RECORDS_PER_F
 import { createManifest } from "../../domain/backup/manifest";
 import { splitIntoParts } from "../../domain/backup/parts";
 import { createRecordValidator } from "../../domain/backup/recordValidator";
+import { splitIntoBatches } from "../../domain/collections";
 import { AppError } from "../../domain/errors";
 import { listReferencedImageIds } from "../../domain/images";
 import { RECORD_TYPES } from "../../domain/records/schema";
@@ -11,12 +12,12 @@ import { calculateSha256 } from "./calculateSha256";
 import { startPhase } from "./progress";
 import { writeZip } from "./zip/writeZip";
 
-function splitIntoBatches(tables) {
+function listRecordBatches(tables) {
   return RECORD_TYPES.flatMap((recordType) =>
-    Array.from({ length: Math.ceil(tables[recordType].length / RECORDS_PER_FILE) }, (_, index) => ({
+    splitIntoBatches(tables[recordType], RECORDS_PER_FILE).map((records, index) => ({
       recordType,
       name: getRecordsFileName(recordType, index + 1),
-      records: tables[recordType].slice(index * RECORDS_PER_FILE, (index + 1) * RECORDS_PER_FILE),
+      records,
     })),
   );
 }
@@ -51,7 +52,7 @@ export function createArchiveWriter({ adapters, media, log }) {
     /** Returns { createdAt, tables, recordFiles, parts, omittedImageIds }; parts holds each archive's image files. */
     async planBackup(tables, options) {
       const createdAt = adapters.clock.getNow().toISOString();
-      const batches = splitIntoBatches(tables);
+      const batches = listRecordBatches(tables);
       const imageIds = listReferencedImageIds(tables);
       const storedImageIds = new Set(await media.listStoredImageIds());
       const completeStep = startPhase("preparing", batches.length + imageIds.length, options);

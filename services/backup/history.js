@@ -1,4 +1,5 @@
 import { countVisibleRecords, describeImages } from "../../domain/backup/summary";
+import { findLatestDate } from "../../domain/dateOrder";
 import { listReferencedImageIds } from "../../domain/images";
 import { tryParseJson } from "../../domain/json";
 import { createEmitter } from "../emitter";
@@ -27,7 +28,7 @@ export function createBackupHistory({ adapters: { files }, store, media, log }) 
         const history = await readHistory();
         const savedImageIds = new Set([...history.imageIds, ...imageFiles.map((file) => file.imageId)]);
         const imageIds = (await media.listStoredImageIds()).filter((imageId) => savedImageIds.has(imageId));
-        const lastBackupAt = [history.lastBackupAt, createdAt].filter(Boolean).sort().at(-1) ?? null;
+        const lastBackupAt = findLatestDate([history.lastBackupAt, createdAt]);
         await files.writeTextFile(HISTORY_FILE_NAME, JSON.stringify({ lastBackupAt, imageIds }));
       } catch (error) {
         log.warn("Writing backup history failed", { error });

@@ -1,5 +1,5 @@
 import { formatDate, formatTime, toLocalDate } from "../../../domain/dates";
-import { formatCount } from "../../../domain/text";
+import { formatCount, joinWithAnd } from "../../../domain/text";
 
 /** Example: "Mar 1, 2027 at 10:00 AM". */
 export function formatBackupTime(instant) {
@@ -22,7 +22,7 @@ function formatRecordCounts({ studentCount, endorsementCount, documentCount, eve
   const phrases = Object.entries(countsByNoun)
     .filter(([, count]) => count > 0)
     .map(([noun, count]) => formatCount(count, noun));
-  return [phrases.slice(0, -1).join(", "), phrases.at(-1)].filter(Boolean).join(" and ");
+  return joinWithAnd(phrases);
 }
 
 export function describeRestoreEffect(createdAt, addedCounts) {

@@ -5,6 +5,7 @@ import FieldRow from "../../../components/FieldRow";
 import IconTile from "../../../components/IconTile";
 import { BUNDLES } from "../../../constants/bundles";
 import { SPACING } from "../../../constants/theme";
+import { splitIntoBatches } from "../../../domain/collections";
 import { formatShortDate } from "../../../domain/dates";
 import { createDraft } from "../../../domain/endorsements/draft";
 import { evaluateDraft } from "../../../domain/endorsements/evaluateDraft";
@@ -33,7 +34,7 @@ function summarizeBundle(bundleId, context) {
   return { detail: entryCount > 0 ? formatCount(entryCount, "endorsement") : "For any rating", tone: "primary" };
 }
 
-const BUNDLE_ROWS = [BUNDLES.slice(0, 2), BUNDLES.slice(2, 4), BUNDLES.slice(4)];
+const BUNDLE_ROWS = splitIntoBatches(BUNDLES, 2);
 
 export default function BundleGrid({ studentRecords, onSelect }) {
   const context = useDraftContext(studentRecords);

@@ -3,6 +3,7 @@ import { useServices } from "../../../context/ServicesContext";
 import { pickChangedValues } from "../../../domain/forms";
 import { getFullName } from "../../../domain/studentName";
 import { toStudentFields } from "../../../domain/students/studentForm";
+import { joinWithAnd } from "../../../domain/text";
 
 function describeStudentState({ deleted, status }) {
   if (deleted) return ", in Recently deleted,";
@@ -10,10 +11,9 @@ function describeStudentState({ deleted, status }) {
 }
 
 function buildDuplicateDialog({ student, matchedFields }) {
-  const fieldList = matchedFields.join(", ").replace(/, (\w+)$/, " and $1");
   return {
     title: "Already a student?",
-    message: `${getFullName(student)}${describeStudentState(student)} has the same ${fieldList}.`,
+    message: `${getFullName(student)}${describeStudentState(student)} has the same ${joinWithAnd(matchedFields)}.`,
     actions: [
       { label: student.deleted ? "Restore and open" : "Open", value: "open" },
       { label: "Add anyway", value: "add", variant: "tinted" },
