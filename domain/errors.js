@@ -6,3 +6,7 @@ export class AppError extends Error {
     this.code = code;
   }
 }
+
+export function createNotFoundError(recordType, id) {
+  return new AppError("record/not-found", `The ${recordType} ${id} does not exist or is deleted`);
+}

@@ -8,7 +8,7 @@ const RETENTION_MS = 24 * 60 * 60 * 1000;
  */
 export function createCacheFiles({ adapters: { files, clock }, preferences, log }) {
   const listTrackedFiles = () => preferences.get(PREFERENCE_NAME) ?? [];
-  const logFailure = (error) => log.warn("Backup cache maintenance failed", { error });
+  const logFailure = (error) => log.warn("Cache file maintenance failed", { error });
 
   async function removeUris(uris) {
     if (uris.length === 0) return;
@@ -32,7 +32,10 @@ export function createCacheFiles({ adapters: { files, clock }, preferences, log 
     },
     removeFile: (uri) => removeUris([uri]),
     removeFilesOfKind: (kind) => removeMatchingFiles((file) => file.kind === kind),
-    /** For use at launch, when no restore is in progress. */
-    removeLeftoverFiles: () => removeMatchingFiles((file) => file.kind === "picked" || isExpired(file)),
+    /** Removes the files that earlier launches left. No restore is in progress yet, so no picked file is in use. */
+    start() {
+      removeMatchingFiles((file) => file.kind === "picked" || isExpired(file));
+      return () => {};
+    },
   };
 }

@@ -1,4 +1,5 @@
 import { createBackupService } from "./backup";
+import { createCacheFiles } from "./cacheFiles";
 import { createCalendar } from "./calendar";
 import { createChecklistService } from "./checklist";
 import { createDocumentService } from "./documents";
@@ -13,6 +14,7 @@ import { loadPreferences } from "./preferences";
 import { createPurgeService } from "./purge";
 import { loadRecordStore } from "./records/recordStore";
 import { createReminderService } from "./reminders";
+import { shareDebugLog } from "./shareDebugLog";
 import { createStudentService } from "./students";
 import { createSyncService } from "./sync";
 import { createTemplateService } from "./templates";
@@ -25,13 +27,15 @@ export async function createServices(adapters) {
   const core = { store, preferences, log, calendar: createCalendar({ adapters }) };
   const media = createMediaService({ adapters, ...core });
   const sync = createSyncService({ adapters, ...core });
-  const dependencies = { adapters, ...core, media, sync };
+  const cacheFiles = createCacheFiles({ adapters, ...core });
+  const dependencies = { adapters, ...core, media, sync, cacheFiles };
   const { appInfo, clipboard, haptics, keepAwake, linking } = adapters;
 
   return {
     ...core,
     media,
     sync,
+    cacheFiles,
     device: { appInfo, clipboard, haptics, keepAwake, linking },
     backup: createBackupService(dependencies),
     checklist: createChecklistService(dependencies),
@@ -46,11 +50,12 @@ export async function createServices(adapters) {
     students: createStudentService(dependencies),
     templates: createTemplateService(dependencies),
     wordings: createWordingService(dependencies),
+    shareDebugLog: () => shareDebugLog(dependencies),
   };
 }
 
 /** Starts the background work of services, and returns a function that stops it. */
-export function startServices({ calendar, media, sync, purge, reminders, backup }) {
-  const stopFunctions = [calendar, media, sync, purge, reminders, backup].map((service) => service.start());
+export function startServices({ calendar, media, sync, purge, reminders, cacheFiles }) {
+  const stopFunctions = [calendar, media, sync, purge, reminders, cacheFiles].map((service) => service.start());
   return () => stopFunctions.forEach((stopService) => stopService());
 }

@@ -1,4 +1,4 @@
-import { AppError } from "../domain/errors";
+import { createNotFoundError } from "../domain/errors";
 
 /** Saves a student's documents and the photos of signed endorsements. */
 export function createDocumentService({ adapters: { clock }, store, media }) {
@@ -37,7 +37,7 @@ export function createDocumentService({ adapters: { clock }, store, media }) {
   function updateSignedCopies({ id, studentId }, getNextImageIds) {
     return store.edit((transaction) => {
       const endorsement = store.getStudentRecords(studentId)?.endorsements.find((other) => other.id === id);
-      if (!endorsement) throw new AppError("record/not-found", `Endorsement ${id} does not exist or is deleted`);
+      if (!endorsement) throw createNotFoundError("endorsement", id);
       return transaction.update("endorsement", endorsement, { imageIds: getNextImageIds(endorsement.imageIds) });
     });
   }

@@ -5,7 +5,8 @@ import { findEndorsement } from "../domain/endorsements/history";
 import { validateEvaluation } from "../domain/endorsements/validateDraft";
 import { VOID_SCHEMA } from "../domain/endorsements/voidForm";
 import { AppError } from "../domain/errors";
-import { saveItemProgress } from "./checklist";
+import { getAssignment } from "./checklist/assignment";
+import { saveItemProgress } from "./checklist/itemProgress";
 
 /** Returns the endorsements of draft. Throws "endorsement/invalid" when the editor would refuse it. */
 function buildEndorsements(draft, context) {
@@ -24,11 +25,8 @@ function getNextCreatedAtMs(endorsements, now) {
 
 export function createEndorsementService({ adapters, store, calendar, log }) {
   function getContext(studentId) {
-    const studentRecords = store.getStudentRecords(studentId);
-    if (!studentRecords) throw new AppError("record/not-found", `Student ${studentId} does not exist or is deleted`);
     return {
-      studentRecords,
-      template: store.getTemplate(studentRecords.student.templateId),
+      ...getAssignment(store, studentId),
       instructor: store.getInstructor(),
       ownWordings: store.listOwnWordings(),
       today: calendar.getToday(),

@@ -1,7 +1,8 @@
 import { indexItemProgress } from "../domain/checklist/progress";
 import { getEventDate } from "../domain/events";
 import { findGatePass } from "../domain/stageGates";
-import { getAssignment, saveItemProgress } from "./checklist";
+import { getAssignment } from "./checklist/assignment";
+import { saveItemProgress } from "./checklist/itemProgress";
 
 export function createEventService({ store, calendar }) {
   /** Runs writeEvent(transaction), which returns the written event, and updates the gate items that it affects. */

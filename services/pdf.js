@@ -1,4 +1,5 @@
 import { base64 } from "@scure/base";
+import { findEndorsement } from "../domain/endorsements/history";
 import { AppError } from "../domain/errors";
 import { buildInstructorRecord } from "../domain/instructorRecord/entries";
 import { getPrintedSignatureId, renderEndorsementsPdf } from "../domain/pdf/endorsementsPdf";
@@ -6,12 +7,11 @@ import { buildPdfFileName } from "../domain/pdf/fileName";
 import { renderInstructorRecordPdf } from "../domain/pdf/instructorRecordPdf";
 import { renderStudentRecordPdf } from "../domain/pdf/studentRecordPdf";
 import { getDisplayName } from "../domain/studentName";
-import { createCacheFiles } from "./cacheFiles";
+import { getAssignment } from "./checklist/assignment";
 
 /** Prints records as PDFs and opens the share sheet. Each method resolves with "shared" or "cancelled". */
-export function createPdfService({ adapters, store, preferences, calendar, media, log }) {
+export function createPdfService({ adapters, store, calendar, media, cacheFiles }) {
   const { crypto, printer, share } = adapters;
-  const cacheFiles = createCacheFiles({ adapters, preferences, log });
 
   async function sharePdf(html, { personName, documentName }) {
     // On Android the receiving app reads a PDF after shareFile resolves, so it cannot be removed then.
@@ -27,12 +27,6 @@ export function createPdfService({ adapters, store, preferences, calendar, media
     return share.shareFile({ uri, mimeType: "application/pdf", title: "Save PDF" });
   }
 
-  function getStudentRecords(studentId) {
-    const studentRecords = store.getStudentRecords(studentId);
-    if (!studentRecords) throw new AppError("record/not-found", `Student ${studentId} does not exist or is deleted`);
-    return studentRecords;
-  }
-
   /** Returns a Map from image id to data: URI. A signature that is on another device has no entry. */
   async function loadSignatures(endorsements) {
     const dataUris = new Map();
@@ -44,8 +38,8 @@ export function createPdfService({ adapters, store, preferences, calendar, media
   }
 
   async function shareEndorsementsPdf(studentId, endorsementIds) {
-    const studentRecords = getStudentRecords(studentId);
-    const endorsements = endorsementIds.map((id) => studentRecords.endorsements.find((other) => other.id === id));
+    const { studentRecords } = getAssignment(store, studentId);
+    const endorsements = endorsementIds.map((id) => findEndorsement(studentRecords, id));
     if (endorsements.includes(undefined)) {
       throw new AppError("record/not-found", `Student ${studentId} lacks one of endorsementIds ${endorsementIds}`);
     }
@@ -56,10 +50,10 @@ export function createPdfService({ adapters, store, preferences, calendar, media
   }
 
   async function shareStudentRecordPdf(studentId) {
-    const studentRecords = getStudentRecords(studentId);
+    const { studentRecords, template } = getAssignment(store, studentId);
     const html = renderStudentRecordPdf({
       studentRecords,
-      template: store.getTemplate(studentRecords.student.templateId),
+      template,
       instructor: store.getInstructor(),
       today: calendar.getToday(),
     });

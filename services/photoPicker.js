@@ -1,16 +1,10 @@
-import { createCacheFiles } from "./cacheFiles";
-
 const PENDING_TARGET_PREFERENCE = "pendingPhotoTarget";
 
 /** Opens the system camera or photo library. Android may kill the app meanwhile, so the target is persisted first. */
-export function createPhotoPickerService({ adapters, preferences, log }) {
-  const { imagePicker } = adapters;
-  const cacheFiles = createCacheFiles({ adapters, preferences, log });
-
-  /** The picker leaves a full-size copy, with its metadata, in the cache directory. Resolves with result. */
+export function createPhotoPickerService({ adapters: { imagePicker }, preferences, log, cacheFiles }) {
+  /** The picker leaves a full-size copy, with its metadata, in the cache directory. */
   async function trackPickedFile(result) {
     if (result.status === "picked") await cacheFiles.trackFile("photo", result.uri);
-    return result;
   }
 
   /** A failed write only disables recovery, so it does not block the picker. */
@@ -24,9 +18,9 @@ export function createPhotoPickerService({ adapters, preferences, log }) {
   async function pickPhoto(source, target) {
     await setPendingTarget(target);
     try {
-      return await (source === "camera" ? imagePicker.takePhoto() : imagePicker.chooseFromLibrary()).then(
-        trackPickedFile,
-      );
+      const result = await (source === "camera" ? imagePicker.takePhoto() : imagePicker.chooseFromLibrary());
+      await trackPickedFile(result);
+      return result;
     } finally {
       await setPendingTarget(null);
     }
@@ -37,7 +31,8 @@ export function createPhotoPickerService({ adapters, preferences, log }) {
     const target = preferences.get(PENDING_TARGET_PREFERENCE);
     if (!target) return null;
     try {
-      const result = await imagePicker.getPendingResult().then(trackPickedFile);
+      const result = await imagePicker.getPendingResult();
+      await trackPickedFile(result);
       return result.status === "picked" ? { uri: result.uri, target } : null;
     } catch (error) {
       log.warn("Photo recovery failed", { error });

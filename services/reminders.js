@@ -1,31 +1,23 @@
-import { dequal } from "dequal";
 import debounce from "lodash.debounce";
 import { normalizeLeadDays } from "../domain/leadDays";
 import { planNotifications } from "../domain/notificationPlan";
 import { listInstructorReminders, listStudentReminders } from "../domain/reminders";
-import { createEmitter } from "./emitter";
 import { createNotificationScheduler } from "./notificationScheduler";
 import { createSerialQueue } from "./serialQueue";
+import { createStateStore } from "./stateStore";
 import { yieldToEventLoop } from "./yieldToEventLoop";
 
 const PERMISSION_ASKED_PREFERENCE = "hasAskedForNotifications";
 /** Keeps the update out of the frames that draw the edit. */
 const UPDATE_DELAY_MS = 100;
 const MAX_BLOCKING_MS = 8;
+const INITIAL_STATE = { permission: null, shouldAskPermission: false, hasFailed: false };
 
 /** Keeps the local notifications in step with the records. Screens never call it after an edit. */
 export function createReminderService({ adapters: { appState, notifications }, store, preferences, log, calendar }) {
-  const emitter = createEmitter();
   const enqueueUpdate = createSerialQueue();
   const applyPlan = createNotificationScheduler(notifications);
-  let state = { permission: null, shouldAskPermission: false, hasFailed: false };
-
-  function setState(changes) {
-    const nextState = { ...state, ...changes };
-    if (dequal(nextState, state)) return;
-    state = nextState;
-    emitter.emit();
-  }
+  const { getState, setState, subscribe } = createStateStore(INITIAL_STATE);
 
   /** Only edited students are recomputed, except at launch and on a new day, when the work is spread over frames. */
   async function collectReminders() {
@@ -68,8 +60,8 @@ export function createReminderService({ adapters: { appState, notifications }, s
 
   return {
     /** Returns { permission, shouldAskPermission, hasFailed }. permission is null until the first update has read it. */
-    getState: () => state,
-    subscribe: emitter.subscribe,
+    getState,
+    subscribe,
     subscribeToTaps: (listener) => notifications.subscribeToTaps(listener),
     /** Resolves when the notifications match the records, and never rejects; a failure sets hasFailed. */
     updateReminders,

@@ -1,4 +1,4 @@
-import { AppError } from "../domain/errors";
+import { createNotFoundError } from "../domain/errors";
 import { pickChangedValues } from "../domain/forms";
 import { createDraftCopy, createDraftItem } from "../domain/templates/templateDraft";
 import { normalizeLine } from "../domain/text";
@@ -85,7 +85,7 @@ export function createTemplateService({ adapters, store }) {
     updateTemplate(templateId, initialDraft, draft) {
       return store.edit((transaction) => {
         const template = store.getTemplate(templateId);
-        if (!template) throw new AppError("record/not-found", `Template ${templateId} does not exist or is deleted`);
+        if (!template) throw createNotFoundError("template", templateId);
         const changes = pickChangedValues(toTemplateFields(initialDraft), toTemplateFields(draft));
         saveItems(transaction, template, initialDraft.items, draft.items);
         return transaction.update("template", template, { ...changes, version: template.version + 1 });

@@ -1,5 +1,5 @@
 import { createWordingFields, createWordingFormValues } from "../domain/endorsements/wordingForm";
-import { AppError } from "../domain/errors";
+import { createNotFoundError } from "../domain/errors";
 
 /** The instructor's own wordings. Invalid form values reject with a yup ValidationError. */
 export function createWordingService({ adapters, store }) {
@@ -15,7 +15,7 @@ export function createWordingService({ adapters, store }) {
     updateWording(id, changedFormValues) {
       return store.edit((transaction) => {
         const wording = store.listOwnWordings().find((candidate) => candidate.id === id);
-        if (!wording) throw new AppError("record/not-found", `Wording ${id} does not exist or is deleted`);
+        if (!wording) throw createNotFoundError("wording", id);
         const formValues = { ...createWordingFormValues(wording), ...changedFormValues };
         return transaction.update("wording", wording, createWordingFields(id, formValues, wording));
       });

@@ -44,7 +44,7 @@ export function createCheckpointStore({ adapters: { storage, appInfo }, store, l
     if (!checkpoint) await loadCheckpoint();
     if (checkpoint.userId !== userId) await resetCheckpoint(userId);
 
-    // Unlike corruptCount, quarantinedCount still differs if the app exits before its first sync.
+    // quarantinedCount never decreases, so it still differs if the app exits before its first sync.
     const { quarantinedCount } = store.getLoadProblems();
     if (checkpoint.quarantinedCount !== quarantinedCount) {
       await updateCheckpoint({ ...INITIAL_POSITION, quarantinedCount });

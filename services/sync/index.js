@@ -1,10 +1,11 @@
 import { parseSyncKey } from "../../domain/sync/syncKey";
+import { createStateStore } from "../stateStore";
 import { createCheckpointStore } from "./checkpoint";
 import { createHeadWatcher } from "./headWatcher";
 import { createIdentityManager } from "./identity";
 import { runSync } from "./runSync";
 import { createScheduler } from "./scheduler";
-import { createStatusStore } from "./status";
+import { INITIAL_STATUS } from "./status";
 import { addTimeouts } from "./timeouts";
 
 const LOCAL_ONLY_METHODS = {
@@ -120,7 +121,12 @@ function createCloudMethods({ adapters, store, log, getStatus, updateStatus }) {
 }
 
 export function createSyncService({ adapters, store, log }) {
-  const { subscribe, getStatus, updateStatus } = createStatusStore({
+  const {
+    subscribe,
+    getState: getStatus,
+    setState: updateStatus,
+  } = createStateStore({
+    ...INITIAL_STATUS,
     problem: adapters.cloud ? null : "notConfigured",
   });
   return {

@@ -1,7 +1,4 @@
-import { dequal } from "dequal/lite";
-import { createEmitter } from "../emitter";
-
-const INITIAL_STATUS = {
+export const INITIAL_STATUS = {
   isSyncing: false,
   // null, or { direction: "download" | "upload", completedCount, totalCount (upload only) }.
   progress: null,
@@ -18,20 +15,3 @@ const INITIAL_STATUS = {
   // The problem whose banner the user has closed during this launch.
   dismissedProblem: null,
 };
-
-/** getStatus() returns the same object until a value changes, as useSyncExternalStore requires. */
-export function createStatusStore(initialValues) {
-  const emitter = createEmitter();
-  let status = { ...INITIAL_STATUS, ...initialValues };
-
-  return {
-    subscribe: emitter.subscribe,
-    getStatus: () => status,
-    updateStatus(changes) {
-      const nextStatus = { ...status, ...changes };
-      if (dequal(nextStatus, status)) return;
-      status = nextStatus;
-      emitter.emit();
-    },
-  };
-}

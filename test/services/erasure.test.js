@@ -114,6 +114,6 @@ test.each([
 ])("%s leaves the cache at the first launch after a day", async (_description, createFile) => {
   await createFile();
   advanceDays(2, phone);
-  (await relaunchDevice(phone)).services.backup.start();
+  (await relaunchDevice(phone)).services.cacheFiles.start();
   expect(phone.adapters.files.listUris()).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { listEarlierTraining } from "../../domain/checklist/earlierTraining";
 import { indexItemProgress, omitTransferredProgress } from "../../domain/checklist/progress";
 import { previewReassignment } from "../../domain/checklist/reassignment";
 import { getCurrentStage } from "../../domain/stageGates";
-import { getAssignment } from "../../services/checklist";
+import { getAssignment } from "../../services/checklist/assignment";
 import { buildEvent, buildItemProgress, buildStudent, buildTemplate, STUDENT_ID } from "../support/builders";
 import { createTestServices } from "../support/createTestServices";
 

@@ -15,7 +15,7 @@ import HelpQuestion from "./HelpQuestion";
 import { HELP_TOPICS, PRIVACY_PARAGRAPHS } from "./helpTopics";
 
 export default function HelpScreen() {
-  const { backup, device } = useServices();
+  const { device, shareDebugLog } = useServices();
   const { runAction, isRunning } = useAction();
 
   return (
@@ -57,7 +57,7 @@ export default function HelpScreen() {
             icon="share-outline"
             variant="tinted"
             isBusy={isRunning}
-            onPress={() => runAction(backup.shareDebugLog)}
+            onPress={() => runAction(shareDebugLog)}
           />
         </Card>
         <AppText variant="detail" color="textSecondary" isCentered>
