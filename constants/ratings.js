@@ -146,6 +146,7 @@ export const RATINGS_BY_ID = Object.fromEntries(RATINGS.map((rating) => [rating.
 
 /** The values of a retest endorsement's values.testKind. */
 export const TEST_KIND_LABELS = { knowledge: "Knowledge test", practical: "Checkride" };
+export const TEST_KINDS_BY_EVENT_TYPE = { knowledgeTest: "knowledge", checkride: "practical" };
 
 /** Returns testName for the retest wording, whose body serves both tests. testKind is "knowledge" or "practical". */
 export function formatRetestName(rating, testKind) {

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { useCallback, useMemo, useSyncExternalStore } from "react";
 import { buildUpcoming } from "../domain/upcoming";
 import { useServices } from "./ServicesContext";
@@ -5,14 +6,12 @@ import { useInstructor } from "./useRecords";
 import { useStudentSummaries } from "./useStudentSummaries";
 import useToday from "./useToday";
 
-const MINUTE_MS = 60_000;
-
 /** Returns the start of the current minute in epoch milliseconds, and re-renders when it changes. */
 function useCurrentMinuteMs() {
   const { calendar } = useServices();
   const subscribe = useCallback(
     (listener) => {
-      const timer = setInterval(listener, MINUTE_MS);
+      const timer = setInterval(listener, millisecondsInMinute);
       const unsubscribe = calendar.subscribe(listener);
       return () => {
         clearInterval(timer);
@@ -21,7 +20,10 @@ function useCurrentMinuteMs() {
     },
     [calendar],
   );
-  return useSyncExternalStore(subscribe, () => Math.floor(calendar.getNow() / MINUTE_MS) * MINUTE_MS);
+  return useSyncExternalStore(
+    subscribe,
+    () => Math.floor(calendar.getNow() / millisecondsInMinute) * millisecondsInMinute,
+  );
 }
 
 /** Returns the result of buildUpcoming for the current records and time. */

@@ -1,5 +1,5 @@
 import { EVENT_RESULT_LABELS, EVENT_TYPE_LABELS } from "../constants/labels";
-import { toLocalDate } from "./dates";
+import { formatShortDate, toLocalDate } from "./dates";
 import { compareStrings } from "./text";
 
 const STATUS_BY_CHECKRIDE_RESULT = { pending: "checkridePending", pass: "certificated" };
@@ -28,6 +28,11 @@ export function findNextEvent(events, today) {
 /** Examples: "Stage 2 check", "Checkride", "Knowledge test". */
 export function getEventTitle(event) {
   return event.type === "stageCheck" && event.stage ? `Stage ${event.stage} check` : EVENT_TYPE_LABELS[event.type];
+}
+
+/** Example: "Checkride May 27". */
+export function describeScheduledEvent(event, today) {
+  return `${getEventTitle(event)} ${formatShortDate(getDisplayDate(event), today)}`;
 }
 
 /** Only a checkride can be discontinued. */

@@ -7,8 +7,13 @@ export function getSignerEndDate(signer) {
   return signer.certExpiryKind === "none" ? null : signer.certExpiry;
 }
 
+export function hasSignerLapsed(signer, date) {
+  const endDate = getSignerEndDate(signer);
+  return Boolean(endDate) && endDate < date;
+}
+
 /** Example: "RE 08-31-2028". Returns "" when the certificate carries no date. */
-export function formatCertExpiry(signer) {
+function formatCertExpiry(signer) {
   const endDate = getSignerEndDate(signer);
   return endDate ? `${CERT_EXPIRY_PREFIXES[signer.certExpiryKind]} ${formatLogbookDate(endDate)}` : "";
 }

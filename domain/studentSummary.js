@@ -1,7 +1,7 @@
 import { UPCOMING_EVENT_WINDOW_DAYS } from "../constants/limits";
 import { calculateCompletion } from "./checklist/completion";
 import { countDaysBetween, formatShortDate, toLocalDate } from "./dates";
-import { findNextEvent, getEventDate, getEventTitle } from "./events";
+import { describeScheduledEvent, findNextEvent, getEventDate } from "./events";
 import { memoizeByObject } from "./memoize";
 import { findMissingPrerequisites } from "./prerequisites";
 import { findRetestDeadline, findUnscheduledRetest } from "./retestDeadline";
@@ -81,14 +81,6 @@ function createExpiryBadge(expiryAlerts, status, today) {
   return { ...STATUS_STYLES[status], label };
 }
 
-function createEventBadge(event, today) {
-  return {
-    tone: "primary",
-    icon: "flag",
-    label: `${getEventTitle(event)} ${formatShortDate(toLocalDate(event.at), today)}`,
-  };
-}
-
 /** Returns { tone, icon, label } for each badge of a list row, most urgent first. Formats dates, so call it per visible row. */
 export function listStudentBadges({ expiryAlerts, neededStageCheck, unscheduledRetest, nextEvent }, today) {
   const isStageCheckUnscheduled = neededStageCheck && nextEvent?.gateItemId !== neededStageCheck.gateItem.id;
@@ -101,6 +93,6 @@ export function listStudentBadges({ expiryAlerts, neededStageCheck, unscheduledR
       icon: "flag",
       label: `Checkride by ${formatShortDate(unscheduledRetest.date, today)}`,
     },
-    nextEvent && createEventBadge(nextEvent, today),
+    nextEvent && { tone: "primary", icon: "flag", label: describeScheduledEvent(nextEvent, today) },
   ].filter(Boolean);
 }

@@ -1,6 +1,7 @@
 import { PLACEHOLDERS } from "../../constants/placeholders";
 import { formatDate, formatShortDate } from "../dates";
-import { PROFICIENCY_CHECK_GROUP } from "../status/scope";
+import { hasLowerBoundExpiry } from "../status/endorsementStatus";
+import { getValidityPrefix } from "../status/statusLabels";
 import { formatCount, joinDetails } from "../text";
 
 const PERIOD_UNITS = { days: "day", calendarMonths: "calendar month" };
@@ -33,9 +34,8 @@ export function describeScope({ scopeFields, values, issuedAt }, today) {
   return joinDetails(...textFields.map((name) => values[name]), formatShortDate(issuedAt, today));
 }
 
-/** Instrument flying that the app does not see can extend the date of a proficiency check. */
-export function getExpiryLabel({ supersessionGroup }) {
-  return supersessionGroup === PROFICIENCY_CHECK_GROUP ? "Current through at least" : "Valid through";
+export function getExpiryLabel(endorsement) {
+  return getValidityPrefix(hasLowerBoundExpiry(endorsement));
 }
 
 /** Returns why an entry of evaluateDraft ends when it does. Example: "90 days from May 18 • § 61.87(n)". */

@@ -1,13 +1,10 @@
-import { RATINGS } from "../../constants/ratings";
-import { TEST_RETENTION_CATEGORIES } from "../status/scope";
+import { RATINGS, TEST_KINDS_BY_EVENT_TYPE } from "../../constants/ratings";
+import { PREPARATION_GROUP, TEST_RETENTION_CATEGORIES } from "../status/scope";
 import { compareStrings } from "../text";
-
-const TEST_KINDS_BY_EVENT_TYPE = { knowledgeTest: "knowledge", checkride: "practical" };
-const GENERAL_PREPARATION_CODE = "practicalTestPrerequisites";
 
 function listSpecificCodes({ knowledgeTestCodes, preparationCode, recommendationCodes }) {
   const codes = [...knowledgeTestCodes, preparationCode, ...recommendationCodes];
-  return codes.filter((code) => code !== GENERAL_PREPARATION_CODE);
+  return codes.filter((code) => code !== PREPARATION_GROUP);
 }
 
 /** Returns the ratings that wording can be issued for; none when it has nothing to do with a test. */

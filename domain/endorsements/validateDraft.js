@@ -1,7 +1,7 @@
 import { MAX_ITEM_NOTE_LENGTH, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from "../../constants/limits";
 import { PLACEHOLDERS } from "../../constants/placeholders";
 import { formatDate, getCalendarMonthsEnd, isValidDate } from "../dates";
-import { getSignerEndDate } from "../signer";
+import { getSignerEndDate, hasSignerLapsed } from "../signer";
 import { formatLengthError } from "../textLength";
 import { PAST_DATE_FIELDS } from "./fields";
 import { findUnknownBlank, formatValue, listPlaceholderNames } from "./text";
@@ -67,11 +67,10 @@ function findEndDateError({ endorsement: { issuedAt, expiresAt }, endDate, timeL
 }
 
 function findLapseError(signer, issuedAt) {
-  const endDate = getSignerEndDate(signer);
-  if (!endDate || issuedAt <= endDate) return null;
+  if (!hasSignerLapsed(signer, issuedAt)) return null;
   const owner = signer.isOtherInstructor ? "Their" : "Your";
   const lapse = signer.certExpiryKind === "expiration" ? "certificate expired" : "recent experience ended";
-  return `${owner} ${lapse} on ${formatDate(endDate)}, before this issue date.`;
+  return `${owner} ${lapse} on ${formatDate(getSignerEndDate(signer))}, before this issue date.`;
 }
 
 function listSignerErrors({ signer, issuedAt, isIssueDateChosen, entries }) {

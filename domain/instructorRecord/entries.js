@@ -1,4 +1,4 @@
-import { RATINGS_BY_ID } from "../../constants/ratings";
+import { RATINGS_BY_ID, TEST_KINDS_BY_EVENT_TYPE } from "../../constants/ratings";
 import { groupBy } from "../collections";
 import { compareEventsByTime, getDisplayDate } from "../events";
 import { memoizeByObject } from "../memoize";
@@ -7,8 +7,7 @@ import { compareStrings, joinDetails } from "../text";
 import { isRetest, pairAttempts } from "./attemptPairing";
 
 const TEST_KINDS_BY_CATEGORY = { knowledgeTest: "knowledge", practicalTest: "practical" };
-const TEST_KINDS_BY_EVENT_TYPE = { knowledgeTest: "knowledge", checkride: "practical" };
-const TEST_KIND_LABELS = { knowledge: "Knowledge", practical: "Practical" };
+const TEST_KIND_ADJECTIVES = { knowledge: "Knowledge", practical: "Practical" };
 
 /** Returns "knowledge", "practical", or undefined for an endorsement that is not for a test. */
 function getTestKind(endorsement) {
@@ -48,7 +47,7 @@ function listAttempts(events, testKind, rating) {
 function getTestTitle(endorsement) {
   const { certificateSought, testName } = endorsement.values;
   return joinDetails(
-    `${TEST_KIND_LABELS[getTestKind(endorsement)]} ${isRetest(endorsement) ? "retest" : "test"}`,
+    `${TEST_KIND_ADJECTIVES[getTestKind(endorsement)]} ${isRetest(endorsement) ? "retest" : "test"}`,
     RATINGS_BY_ID[getEndorsementRating(endorsement)]?.label ?? certificateSought ?? testName,
   );
 }

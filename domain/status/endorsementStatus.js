@@ -66,6 +66,11 @@ function getFirstUseDate({ validity, issuedAt, expiresAt }, today) {
   return firstDate > today ? firstDate : today;
 }
 
+/** Instrument flying that the app does not see can extend the date of a proficiency check. */
+export function hasLowerBoundExpiry(endorsement) {
+  return endorsement.supersessionGroup === PROFICIENCY_CHECK_GROUP;
+}
+
 function getStatusWithRequirements(endorsement, studentRecords, today) {
   const status = getEndorsementStatus(endorsement, studentRecords, today);
   const groups = isOpen(status) ? endorsement.requiredGroups : [];
@@ -73,8 +78,7 @@ function getStatusWithRequirements(endorsement, studentRecords, today) {
   const states = groups.map((group) => getRequirementState(group, endorsement, studentRecords, firstUseDate));
   return {
     ...status,
-    // Instrument flying that the app does not see can extend the date of a proficiency check.
-    isLowerBound: endorsement.supersessionGroup === PROFICIENCY_CHECK_GROUP,
+    isLowerBound: hasLowerBoundExpiry(endorsement),
     isForFutureUse: firstUseDate > today,
     lapsedRequiredGroups: groups.filter((_, index) => states[index] === "lapsed"),
     missingRequiredGroups: groups.filter((_, index) => states[index] === "missing"),

@@ -15,6 +15,8 @@ export const STATUS_STYLES = {
   closed: { tone: "neutral", icon: "archive" },
 };
 
+export const SOLO_DEPENDENCY_NOTE = "Only while the solo is current";
+
 const MAX_DAYS_PER_YEAR = 366;
 const UNMET_REQUIREMENT_STYLE = { tone: "warning", icon: "warning" };
 
@@ -55,7 +57,7 @@ function describeUnmetRequirement({ lapsedRequiredGroups = [], missingRequiredGr
 /** Returns what endorsement depends on, or the dependency that has lapsed or is missing; null when there is none. */
 export function getRequirementNote(endorsement, status) {
   const dependsOnSolo = isOpen(status) && endorsement.requiredGroups.includes(SOLO_GROUP);
-  return describeUnmetRequirement(status) ?? (dependsOnSolo ? "Only while the solo is current" : null);
+  return describeUnmetRequirement(status) ?? (dependsOnSolo ? SOLO_DEPENDENCY_NOTE : null);
 }
 
 function createNeutralChip(label) {
@@ -92,10 +94,14 @@ export function getStatusChip(recordStatus, today) {
   }
 }
 
+export function getValidityPrefix(isLowerBound) {
+  return isLowerBound ? "Current through at least" : "Valid through";
+}
+
 /** Example: "Valid through May 30, 2027". */
 export function formatValidity({ expiresAt, isLowerBound }) {
   if (!expiresAt) return "No expiry";
-  return `${isLowerBound ? "Current through at least" : "Valid through"} ${formatDate(expiresAt)}`;
+  return `${getValidityPrefix(isLowerBound)} ${formatDate(expiresAt)}`;
 }
 
 function getStatusText(status) {

@@ -1,7 +1,7 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { formatCount, joinDetails } from "../text";
 
-const MINUTE_MS = 60_000;
 const LOCAL_ONLY_DETAIL = "Records are saved on this device";
 
 const PROBLEM_LABELS = {
@@ -23,7 +23,7 @@ function describeProgress(progress) {
 }
 
 function describeLastSync(lastSyncedAt, now) {
-  if (now - new Date(lastSyncedAt) < MINUTE_MS) return "Synced just now";
+  if (now - new Date(lastSyncedAt) < millisecondsInMinute) return "Synced just now";
   return `Synced ${formatDistanceStrict(lastSyncedAt, now, { roundingMethod: "floor" })} ago`;
 }
 

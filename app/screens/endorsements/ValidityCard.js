@@ -11,6 +11,7 @@ import { formatDate, formatShortDate } from "../../../domain/dates";
 import { describeExpiryReason, findEarliestEndingEntry, getExpiryLabel } from "../../../domain/endorsements/labels";
 import { listReminderDates } from "../../../domain/reminders";
 import { SOLO_GROUP } from "../../../domain/status/scope";
+import { SOLO_DEPENDENCY_NOTE } from "../../../domain/status/statusLabels";
 import { joinDetails } from "../../../domain/text";
 
 const GRADIENT_START = { x: 0, y: 0 };
@@ -35,7 +36,7 @@ export default function ValidityCard({ entries, isTitleShown, context }) {
   const notes = [
     describeExpiryReason(entry, context.today),
     expiresAt && expiresAt < context.today && "This date has already passed",
-    requiredGroups.includes(SOLO_GROUP) && "Only while the solo is current",
+    requiredGroups.includes(SOLO_GROUP) && SOLO_DEPENDENCY_NOTE,
   ];
 
   return (

@@ -3,15 +3,14 @@ import IconTile from "../../../components/IconTile";
 import ListRow from "../../../components/ListRow";
 import { useInstructor } from "../../../context/useRecords";
 import useToday from "../../../context/useToday";
-import { formatCertificate, getSignerEndDate } from "../../../domain/signer";
+import { formatCertificate, hasSignerLapsed } from "../../../domain/signer";
 import { joinDetails } from "../../../domain/text";
 
 export default function InstructorProfileRow() {
   const navigation = useNavigation();
   const instructor = useInstructor();
   const today = useToday();
-  const endDate = getSignerEndDate(instructor);
-  const hasLapsed = endDate !== null && endDate < today;
+  const hasLapsed = hasSignerLapsed(instructor, today);
   const details = joinDetails(formatCertificate(instructor), hasLapsed && "Date has passed");
 
   return (

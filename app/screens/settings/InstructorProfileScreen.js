@@ -15,6 +15,7 @@ import { useInstructor } from "../../../context/useRecords";
 import useToday from "../../../context/useToday";
 import { pickChangedValues, toOptions } from "../../../domain/forms";
 import { INSTRUCTOR_FORM_SCHEMA, toInstructorFields, toInstructorFormValues } from "../../../domain/instructorForm";
+import { hasSignerLapsed } from "../../../domain/signer";
 import SignatureCard from "./SignatureCard";
 
 const KIND_OPTIONS = toOptions(CERT_EXPIRY_KIND_LABELS);
@@ -38,7 +39,7 @@ export default function InstructorProfileScreen({ navigation }) {
   const allowLeaving = useDiscardGuard(form.dirty);
   const profile = toInstructorFields(form.values);
   const dateLabel = DATE_LABELS[profile.certExpiryKind];
-  const hasLapsed = profile.certExpiry !== null && profile.certExpiry < today;
+  const hasLapsed = hasSignerLapsed(profile, today);
 
   async function saveProfile(values, { signatureUri, ...initialFields }) {
     const changes = pickChangedValues(initialFields, toInstructorFields(values));

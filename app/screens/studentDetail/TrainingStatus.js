@@ -4,8 +4,7 @@ import Icon from "../../../components/Icon";
 import { SPACING } from "../../../constants/theme";
 import useToday from "../../../context/useToday";
 import { describeStage } from "../../../domain/checklist/descriptions";
-import { formatShortDate, toLocalDate } from "../../../domain/dates";
-import { findNextEvent, getEventTitle } from "../../../domain/events";
+import { describeScheduledEvent, findNextEvent } from "../../../domain/events";
 
 /** The student's stage and next event, on the dark header. Renders nothing when there is neither. */
 export default function TrainingStatus({ studentRecords, template }) {
@@ -13,10 +12,7 @@ export default function TrainingStatus({ studentRecords, template }) {
   const nextEvent = findNextEvent(studentRecords.events, today);
   const entries = [
     { icon: "flag", text: describeStage(studentRecords, template) },
-    {
-      icon: "calendar",
-      text: nextEvent && `${getEventTitle(nextEvent)} ${formatShortDate(toLocalDate(nextEvent.at), today)}`,
-    },
+    { icon: "calendar", text: nextEvent && describeScheduledEvent(nextEvent, today) },
   ].filter((entry) => entry.text);
 
   if (entries.length === 0) return null;
