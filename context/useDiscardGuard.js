@@ -1,15 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { useFeedback } from "./FeedbackContext";
-
-/** The confirmAction request for leaving an edited form. A sheet uses it directly. */
-export const DISCARD_CONFIRMATION = {
-  title: "Discard your changes?",
-  message: "What you entered here has not been saved.",
-  confirmLabel: "Discard",
-  cancelLabel: "Keep editing",
-  isDestructive: true,
-};
+import useDiscardConfirmation from "./useDiscardConfirmation";
 
 /**
  * Asks before the screen closes by button, swipe or Android Back while isDirty.
@@ -17,11 +8,13 @@ export const DISCARD_CONFIRMATION = {
  */
 export default function useDiscardGuard(isDirty) {
   const navigation = useNavigation();
-  const { confirmAction } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation(isDirty);
   const isLeavingAllowedRef = useRef(false);
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowedRef.current || (await confirmAction(DISCARD_CONFIRMATION))) navigation.dispatch(data.action);
+  usePreventRemove(isDirty, ({ data }) => {
+    const leaveScreen = () => navigation.dispatch(data.action);
+    if (isLeavingAllowedRef.current) leaveScreen();
+    else confirmDiscard(leaveScreen);
   });
 
   return function allowLeaving() {

@@ -8,9 +8,8 @@ import ListRow from "../../../components/ListRow";
 import TextField from "../../../components/TextField";
 import { SPACING } from "../../../constants/theme";
 import { BUILT_IN_WORDINGS_BY_CODE } from "../../../constants/wordings";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
-import { DISCARD_CONFIRMATION } from "../../../context/useDiscardGuard";
+import useDiscardConfirmation from "../../../context/useDiscardConfirmation";
 import useForm from "../../../context/useForm";
 import useToday from "../../../context/useToday";
 import { describeItemCounts } from "../../../domain/checklist/descriptions";
@@ -23,7 +22,6 @@ export default function ItemSheet({ studentRecords, template, item, onClose }) {
   const studentId = studentRecords.student.id;
   const today = useToday();
   const { checklist } = useServices();
-  const { confirmAction } = useFeedback();
   const { completeItemsThrough, openEndorsement } = useChecklistActions(studentId);
   const form = useForm({
     initialValues: toItemFormValues(studentRecords, item),
@@ -35,11 +33,13 @@ export default function ItemSheet({ studentRecords, template, item, onClose }) {
     },
   });
 
-  /** Asks before discarding edits. nextAction, if given, runs once the sheet is closed. */
-  async function closeSheet(nextAction) {
-    if (form.dirty && !(await confirmAction(DISCARD_CONFIRMATION))) return;
-    onClose();
-    nextAction?.();
+  const confirmDiscard = useDiscardConfirmation(form.dirty);
+
+  function closeAndRun(action) {
+    confirmDiscard(() => {
+      onClose();
+      action();
+    });
   }
 
   const wording = BUILT_IN_WORDINGS_BY_CODE[item.endorsementCode];
@@ -63,7 +63,7 @@ export default function ItemSheet({ studentRecords, template, item, onClose }) {
     <BottomSheet
       title={item.title}
       isPadded={false}
-      onClose={() => closeSheet()}
+      onClose={() => confirmDiscard(onClose)}
       footer={<Button label="Save" isBusy={form.isSaving} onPress={form.saveForm} />}
     >
       <View style={styles.fields}>
@@ -84,7 +84,7 @@ export default function ItemSheet({ studentRecords, template, item, onClose }) {
           subtitle={subtitle}
           leading={<IconTile icon={icon} />}
           trailing={null}
-          onPress={() => closeSheet(onPress)}
+          onPress={() => closeAndRun(onPress)}
         />
       ))}
     </BottomSheet>

@@ -7,7 +7,7 @@ import { bindValueField } from "../../../components/formBindings";
 import { DOCUMENT_TYPE_LABELS } from "../../../constants/labels";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
-import { DISCARD_CONFIRMATION } from "../../../context/useDiscardGuard";
+import useDiscardConfirmation from "../../../context/useDiscardConfirmation";
 import useForm from "../../../context/useForm";
 import useToday from "../../../context/useToday";
 import {
@@ -25,7 +25,7 @@ const CERTIFICATE_HINT = "Only a temporary certificate has a date.";
 /** Adds a document, or edits document. draftValues are unsaved form values to resume with. */
 export default function DocumentSheet({ studentId, document, initialType = "medical", draftValues, onClose }) {
   const { documents } = useServices();
-  const { confirmAction, showSnackbar } = useFeedback();
+  const { showSnackbar } = useFeedback();
   const today = useToday();
   const [savedValues] = useState(() => createDocumentFormValues(document ?? { type: initialType }));
   const form = useForm({
@@ -40,10 +40,10 @@ export default function DocumentSheet({ studentId, document, initialType = "medi
   });
   const { type } = form.values;
   const changedValues = pickChangedValues(savedValues, form.values);
+  const confirmDiscard = useDiscardConfirmation(Object.keys(changedValues).length > 0);
 
-  async function requestClose() {
-    if (form.isSaving) return;
-    if (Object.keys(changedValues).length === 0 || (await confirmAction(DISCARD_CONFIRMATION))) onClose();
+  function requestClose() {
+    if (!form.isSaving) confirmDiscard(onClose);
   }
 
   return (

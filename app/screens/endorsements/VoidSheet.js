@@ -6,7 +6,7 @@ import { bindTextField, bindValueField } from "../../../components/formBindings"
 import TextField from "../../../components/TextField";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
-import { DISCARD_CONFIRMATION } from "../../../context/useDiscardGuard";
+import useDiscardConfirmation from "../../../context/useDiscardConfirmation";
 import useForm from "../../../context/useForm";
 import { useTemplate } from "../../../context/useRecords";
 import { listItemsToReopen } from "../../../domain/endorsements/checklistItems";
@@ -21,7 +21,7 @@ const REOPEN_OPTIONS = [
 /** Confirms voiding endorsement, takes the optional reason, and offers to reopen its checklist items. */
 export default function VoidSheet({ endorsement, studentRecords, onClose }) {
   const { endorsements } = useServices();
-  const { confirmAction, showSnackbar } = useFeedback();
+  const { showSnackbar } = useFeedback();
   const template = useTemplate(studentRecords.student.templateId);
   const items = listItemsToReopen(studentRecords, template, endorsement);
 
@@ -34,15 +34,12 @@ export default function VoidSheet({ endorsement, studentRecords, onClose }) {
       showSnackbar({ message: "Endorsement voided" });
     },
   });
-
-  async function handleClose() {
-    if (!form.values.reason || (await confirmAction(DISCARD_CONFIRMATION))) onClose();
-  }
+  const confirmDiscard = useDiscardConfirmation(form.values.reason !== "");
 
   return (
     <BottomSheet
       title="Void this endorsement?"
-      onClose={handleClose}
+      onClose={() => confirmDiscard(onClose)}
       footer={<Button label="Void endorsement" variant="destructive" isBusy={form.isSaving} onPress={form.saveForm} />}
     >
       <AppText color="textSecondary">

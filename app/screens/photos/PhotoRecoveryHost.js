@@ -7,7 +7,7 @@ import Button from "../../../components/Button";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
 import useAction from "../../../context/useAction";
-import { DISCARD_CONFIRMATION } from "../../../context/useDiscardGuard";
+import useDiscardConfirmation from "../../../context/useDiscardConfirmation";
 import { getDisplayName } from "../../../domain/studentName";
 import DocumentSheet from "../documents/DocumentSheet";
 import StoredImage from "./StoredImage";
@@ -26,10 +26,11 @@ const ACTION_LABELS = {
 export default function PhotoRecoveryHost() {
   const navigation = useNavigation();
   const { documents, instructor, photoPicker, store, students } = useServices();
-  const { confirmAction, showSnackbar } = useFeedback();
+  const { showSnackbar } = useFeedback();
   const { runAction, isRunning } = useAction();
   const [photo, setPhoto] = useState(null);
   const [isFormOpen, setIsFormOpen] = useState(false);
+  const confirmDiscard = useDiscardConfirmation(photo !== null);
 
   useEffect(() => {
     photoPicker.recoverPhoto().then((recoveredPhoto) => recoveredPhoto && setPhoto(recoveredPhoto));
@@ -40,10 +41,6 @@ export default function PhotoRecoveryHost() {
   const { kind, studentId } = target;
   const studentRecords = studentId && store.getStudentRecords(studentId);
   const closeSheet = () => setPhoto(null);
-
-  async function requestClose() {
-    if (await confirmAction(DISCARD_CONFIRMATION)) closeSheet();
-  }
 
   function savePhoto() {
     if (kind === "endorsement") return documents.attachSignedCopy({ id: target.endorsementId, studentId }, uri);
@@ -79,7 +76,7 @@ export default function PhotoRecoveryHost() {
   return (
     <BottomSheet
       title="Keep this photo?"
-      onClose={requestClose}
+      onClose={() => confirmDiscard(closeSheet)}
       footer={
         <>
           <Button label={ACTION_LABELS[kind]} isBusy={isRunning} onPress={acceptPhoto} />

@@ -6,9 +6,8 @@ import Button from "../../../components/Button";
 import { bindTextField } from "../../../components/formBindings";
 import TextField from "../../../components/TextField";
 import { RADIUS, SPACING } from "../../../constants/theme";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { useTheme } from "../../../context/ThemeContext";
-import { DISCARD_CONFIRMATION } from "../../../context/useDiscardGuard";
+import useDiscardConfirmation from "../../../context/useDiscardConfirmation";
 import useForm from "../../../context/useForm";
 import { parseList } from "../../../domain/templates/parseList";
 import { findPasteError } from "../../../domain/templates/templateDraft";
@@ -21,7 +20,6 @@ const PREVIEW_TITLE_COUNT = 3;
 /** Calls onAdd with { title, kind, category } for each pasted line. itemCount is the template's current count. */
 export default function PasteListSheet({ itemCount, onAdd, onClose }) {
   const { colors } = useTheme();
-  const { confirmAction } = useFeedback();
   const form = useForm({
     initialValues: INITIAL_VALUES,
     validate({ text }) {
@@ -36,15 +34,12 @@ export default function PasteListSheet({ itemCount, onAdd, onClose }) {
   const { text } = form.values;
   const titles = useMemo(() => parseList(text), [text]);
   const buttonLabel = titles.length > 0 ? `Add ${formatCount(titles.length, "item")}` : "Add items";
-
-  async function handleClose() {
-    if (titles.length === 0 || (await confirmAction(DISCARD_CONFIRMATION))) onClose();
-  }
+  const confirmDiscard = useDiscardConfirmation(titles.length > 0);
 
   return (
     <BottomSheet
       title="Paste a list"
-      onClose={handleClose}
+      onClose={() => confirmDiscard(onClose)}
       footer={<Button label={buttonLabel} onPress={form.saveForm} />}
     >
       <TextField

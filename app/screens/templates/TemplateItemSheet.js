@@ -3,8 +3,7 @@ import Button from "../../../components/Button";
 import CheckboxRow from "../../../components/CheckboxRow";
 import { bindTextField } from "../../../components/formBindings";
 import TextField from "../../../components/TextField";
-import { useFeedback } from "../../../context/FeedbackContext";
-import { DISCARD_CONFIRMATION } from "../../../context/useDiscardGuard";
+import useDiscardConfirmation from "../../../context/useDiscardConfirmation";
 import useForm from "../../../context/useForm";
 import { TEMPLATE_ITEM_SCHEMA } from "../../../domain/templates/templateDraft";
 import { normalizeLine } from "../../../domain/text";
@@ -12,7 +11,6 @@ import ItemTypeFields from "./ItemTypeFields";
 
 /** Edits a draft item. An item without a title is new. */
 export default function TemplateItemSheet({ item, onSave, onRemove, onClose }) {
-  const { confirmAction } = useFeedback();
   const isNew = item.title === "";
   const form = useForm({
     initialValues: item,
@@ -22,10 +20,7 @@ export default function TemplateItemSheet({ item, onSave, onRemove, onClose }) {
       onClose();
     },
   });
-
-  async function handleClose() {
-    if (!form.dirty || (await confirmAction(DISCARD_CONFIRMATION))) onClose();
-  }
+  const confirmDiscard = useDiscardConfirmation(form.dirty);
 
   function handleRemove() {
     onRemove(item);
@@ -35,7 +30,7 @@ export default function TemplateItemSheet({ item, onSave, onRemove, onClose }) {
   return (
     <BottomSheet
       title={isNew ? "New item" : "Edit item"}
-      onClose={handleClose}
+      onClose={() => confirmDiscard(onClose)}
       footer={<Button label={isNew ? "Add to template" : "Done"} onPress={form.saveForm} />}
     >
       <TextField
