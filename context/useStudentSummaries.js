@@ -5,8 +5,8 @@ import { useOwnTemplates, useStudentRecordsList, useTemplate } from "./useRecord
 import useToday from "./useToday";
 
 // The caller also passes the own templates, so that an edit of one invalidates the cached list.
-const summarizeStudents = memoizeByObject((studentRecordsList, store, today) =>
-  studentRecordsList.map((studentRecords) =>
+const summarizeStudents = memoizeByObject((allStudentRecords, store, today) =>
+  allStudentRecords.map((studentRecords) =>
     summarizeStudent(studentRecords, store.getTemplate(studentRecords.student.templateId), today),
   ),
 );

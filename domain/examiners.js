@@ -3,9 +3,9 @@ import { compareStrings, foldText } from "./text";
 const MAX_SUGGESTION_COUNT = 4;
 
 /** Returns { name, searchKey } for each distinct examiner of the events of eventType, most recent first. */
-export function listExaminers(studentRecordsList, eventType) {
+export function listExaminers(allStudentRecords, eventType) {
   const latestInstantByName = new Map();
-  for (const { events } of studentRecordsList) {
+  for (const { events } of allStudentRecords) {
     for (const { type, examiner, at } of events) {
       if (type === eventType && examiner && at > (latestInstantByName.get(examiner) ?? "")) {
         latestInstantByName.set(examiner, at);

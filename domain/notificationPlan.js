@@ -2,7 +2,7 @@ import { groupBy } from "./collections";
 import { memoizeByObject } from "./memoize";
 import { getReminderTime } from "./reminders";
 import { compareExpiryItems } from "./status/expiryItems";
-import { describeItem } from "./status/itemLabels";
+import { describeExpiryItem } from "./status/itemLabels";
 import { getDisplayName } from "./studentName";
 
 /** iOS keeps 64 pending notifications and drops the rest. */
@@ -13,7 +13,7 @@ function getOwnerName({ student }) {
   return student ? getDisplayName(student) : "Your certificate";
 }
 
-const describeReminder = memoizeByObject(({ item, date }) => describeItem(item, date));
+const describeReminder = memoizeByObject(({ item, date }) => describeExpiryItem(item, date));
 
 /** The text names the end date, never a count of days, which would be wrong for anyone who reads it a day later. */
 function createNotification(date, reminders) {

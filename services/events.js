@@ -27,7 +27,7 @@ export function createEventService({ store, calendar }) {
   }
 
   return {
-    createEvent: (studentId, values) =>
+    addEvent: (studentId, values) =>
       editEvent(studentId, (transaction) => transaction.create("event", { ...values, studentId })),
     updateEvent,
     deleteEvent: (studentId, eventId) => updateEvent(studentId, eventId, { deleted: true }),

@@ -75,7 +75,7 @@ export function createImageCleanup({ imageFiles, store, preferences, calendar, l
   }
 
   /** Verifies the records, then removes what a crash, or a deletion on another device, left behind. */
-  function start() {
+  function startCleanup() {
     // An empty store is a first launch, which has no images, or storage that the system discarded as corrupt.
     const { isEmpty, newerFormatCount } = store.getLoadProblems();
     areRecordsMissing = isEmpty || newerFormatCount > 0;
@@ -83,5 +83,5 @@ export function createImageCleanup({ imageFiles, store, preferences, calendar, l
     return store.subscribe(handleStoreChange);
   }
 
-  return { start, runWithoutCleanup, removeUnreferencedImages };
+  return { startCleanup, runWithoutCleanup, removeUnreferencedImages };
 }

@@ -31,7 +31,7 @@ export function createMediaService({ adapters, store, preferences, calendar, log
   }
 
   return {
-    start: cleanup.start,
+    start: cleanup.startCleanup,
     subscribe: imageFiles.subscribe,
     saveImage,
     importImage: imageFiles.writeImage,

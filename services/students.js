@@ -86,7 +86,7 @@ export function createStudentService({ adapters, store, preferences, log, media 
       return updateStudent(id, { deleted: true, deletedAt: adapters.clock.getNow().toISOString() });
     },
 
-    restoreStudent(id) {
+    undeleteStudent(id) {
       return store.edit((transaction) => transaction.undeleteStudent(id));
     },
   };

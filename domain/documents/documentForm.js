@@ -6,7 +6,7 @@ import { calculateMedicalExpiry } from "./medicalExpiry";
 const PHOTO_REQUIRED_TYPES = ["logbookPage", "endorsement", "other"];
 
 /** document is the record to edit, or { type } for a new one. photoUri is a picked photo that is not yet stored. */
-export function createDocumentFormValues(document) {
+export function toDocumentFormValues(document) {
   const { type, imageId = null, expiresAt = null, examDate = null, courseDate = null, expiryBasis = null } = document;
   return { type, imageId, photoUri: null, expiresAt, examDate, courseDate, expiryBasis };
 }
@@ -24,7 +24,7 @@ export function changeDocumentType(values, type) {
   return { ...changeExamValues(values, { examDate: null, courseDate: null, expiryBasis: null }), type };
 }
 
-export function createDocumentSchema(today) {
+export function createDocumentFormSchema(today) {
   const optionalString = string().nullable();
   const createPastDateSchema = (message) => optionalString.test("past", message, (date) => !date || date <= today);
   const hasPhoto = ({ photoUri, imageId }) => Boolean(photoUri ?? imageId);

@@ -4,14 +4,14 @@ import { compareStrings } from "../text";
 
 const NO_EXPIRY_SORT_KEY = "9999-12-31";
 
-function compareNewestFirst(first, second) {
-  return compareEndorsements(second, first);
+function compareNewestFirst(left, right) {
+  return compareEndorsements(right, left);
 }
 
-function compareByExpiry(first, second) {
+function compareByExpiry(left, right) {
   return (
-    compareStrings(first.expiresAt ?? NO_EXPIRY_SORT_KEY, second.expiresAt ?? NO_EXPIRY_SORT_KEY) ||
-    compareNewestFirst(first, second)
+    compareStrings(left.expiresAt ?? NO_EXPIRY_SORT_KEY, right.expiresAt ?? NO_EXPIRY_SORT_KEY) ||
+    compareNewestFirst(left, right)
   );
 }
 

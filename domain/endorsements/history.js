@@ -8,7 +8,7 @@ export function findEndorsement(studentRecords, id) {
 function listRecentEndorsements(endorsements) {
   return endorsements
     .filter((endorsement) => !endorsement.voidedAt)
-    .sort((first, second) => compareEndorsements(second, first));
+    .sort((left, right) => compareEndorsements(right, left));
 }
 
 /** Returns the non-empty values of the field name in the student's endorsements, newest first. */

@@ -42,7 +42,7 @@ function listCandidateRanges(text, segments) {
 export function locateValues(text, body, values) {
   const candidates = listCandidateRanges(text, renderSegments(body, values));
   const ranges = [];
-  for (const candidate of candidates.sort((first, second) => second.score - first.score)) {
+  for (const candidate of candidates.sort((left, right) => right.score - left.score)) {
     const hasConflict = ranges.some(
       ({ segmentIndex, start, end }) =>
         segmentIndex === candidate.segmentIndex || (start < candidate.end && candidate.start < end),
@@ -52,7 +52,7 @@ export function locateValues(text, body, values) {
 
   const segments = [];
   let offset = 0;
-  for (const { name, start, end } of ranges.sort((first, second) => first.start - second.start)) {
+  for (const { name, start, end } of ranges.sort((left, right) => left.start - right.start)) {
     segments.push({ text: text.slice(offset, start), name: null }, { text: text.slice(start, end), name });
     offset = end;
   }

@@ -29,6 +29,6 @@ export function selectRating(ratings, preferredIds) {
 export function findLatestFailedTest(events) {
   const [event] = events
     .filter(({ type, result }) => result === "fail" && TEST_KINDS_BY_EVENT_TYPE[type])
-    .sort((first, second) => compareStrings(second.at, first.at));
+    .sort((left, right) => compareStrings(right.at, left.at));
   return event ? { rating: event.rating, testKind: TEST_KINDS_BY_EVENT_TYPE[event.type] } : null;
 }

@@ -23,7 +23,7 @@ function listCommonMakeModels(allStudentRecords) {
       if (!voidedAt) counts.set(values.makeModel, (counts.get(values.makeModel) ?? 0) + 1);
     }
   }
-  return removeDuplicateValues([...counts.keys()].sort((first, second) => counts.get(second) - counts.get(first)));
+  return removeDuplicateValues([...counts.keys()].sort((left, right) => counts.get(right) - counts.get(left)));
 }
 
 /** Returns the chips of the field name. A student with few aircraft is also offered those that others fly most. */

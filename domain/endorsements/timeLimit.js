@@ -57,7 +57,7 @@ function parseDate(text, issuedAt) {
   const [nearestDate = null] = (year ? [year.padStart(4, "20")] : [issueYear - 1, issueYear, issueYear + 1])
     .map((candidateYear) => `${candidateYear}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`)
     .filter(isValidDate)
-    .sort((first, second) => getDistance(first) - getDistance(second));
+    .sort((left, right) => getDistance(left) - getDistance(right));
   return nearestDate;
 }
 
@@ -78,6 +78,6 @@ export function findTimeLimit(body, values, issueDate) {
   const text = normalizeLine(renderText(body, { ...values, instructorCertExpiry: "" })).replace(OTHER_EXPIRY, "");
   const [timeLimit = null] = TIME_LIMIT_PATTERNS.flatMap((pattern) => [...text.matchAll(pattern)])
     .map((match) => ({ phrase: match[0], endDate: parseEndDate(match, { ...values, issueDate }) }))
-    .sort((first, second) => compareStrings(first.endDate ?? "", second.endDate ?? ""));
+    .sort((left, right) => compareStrings(left.endDate ?? "", right.endDate ?? ""));
   return timeLimit;
 }

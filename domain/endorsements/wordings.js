@@ -13,5 +13,5 @@ export function pickWordingRules(wording) {
 }
 
 export function sortByTitle(wordings) {
-  return [...wordings].sort((first, second) => compareStrings(foldText(first.title), foldText(second.title)));
+  return [...wordings].sort((left, right) => compareStrings(foldText(left.title), foldText(right.title)));
 }

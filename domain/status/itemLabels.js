@@ -50,7 +50,7 @@ export function getItemVerb({ record, status }) {
 }
 
 /** Examples: "Solo in Cessna 172S ends May 30", "Medical expired Apr 30". */
-export function describeItem(item, today) {
+export function describeExpiryItem(item, today) {
   const qualifier = getItemQualifier(item);
   const suffix = item.record.supersessionGroup === SOLO_GROUP ? ` in ${qualifier}` : ` (${qualifier})`;
   return `${getItemName(item)}${qualifier ? suffix : ""} ${getItemVerb(item)} ${formatShortDate(item.expiresAt, today)}`;

@@ -28,14 +28,14 @@ export function createDraftItem({
   return { id, title, kind, category, stageGate, reference, endorsementCode };
 }
 
-export function createDraft({ name, pathType, rating, items }) {
+export function createTemplateDraft({ name, pathType, rating, items }) {
   return { name, pathType, rating, items: items.map(createDraftItem) };
 }
 
 /** Returns a draft copy of template, with new item ids and a name that none of ownTemplates has. */
 export function createDraftCopy(template, ownTemplates, createId) {
   const items = template.items.map((item) => ({ ...item, id: createId() }));
-  return createDraft({ ...template, name: createCopyName(template.name, ownTemplates), items });
+  return createTemplateDraft({ ...template, name: createCopyName(template.name, ownTemplates), items });
 }
 
 function createCopyName(name, ownTemplates) {

@@ -67,7 +67,7 @@ function createCloudMethods({ adapters, store, log, getStatus, updateStatus }) {
     start() {
       isStarted = true;
       const stopFunctions = [
-        scheduler.start(),
+        scheduler.enableRetries(),
         store.subscribe(handleStoreChange),
         appState.subscribe(handleAppStateChange),
         // A run without a connection makes no cloud call and reports "offline".

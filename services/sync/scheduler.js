@@ -14,7 +14,7 @@ export function createScheduler(runSync) {
   let retryTimer = null;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let isRefused = false;
-  let isStarted = false;
+  let areRetriesEnabled = false;
 
   function scheduleRetry() {
     retryTimer = setTimeout(requestRun, retryDelayMs);
@@ -27,7 +27,7 @@ export function createScheduler(runSync) {
     try {
       const result = await runSync();
       if (result === "synced") retryDelayMs = INITIAL_RETRY_DELAY_MS;
-      if (result === "failed" && isStarted) scheduleRetry();
+      if (result === "failed" && areRetriesEnabled) scheduleRetry();
       isRefused = result === "refused";
       return result === "synced";
     } finally {
@@ -51,15 +51,15 @@ export function createScheduler(runSync) {
 
   const requestDebouncedRun = debounce(requestRun, EDIT_DEBOUNCE_MS);
 
-  /** Enables retries until the returned function is called. */
-  function start() {
-    isStarted = true;
+  /** Returns a function that disables retries and cancels the pending timers. */
+  function enableRetries() {
+    areRetriesEnabled = true;
     return () => {
-      isStarted = false;
+      areRetriesEnabled = false;
       clearTimeout(retryTimer);
       requestDebouncedRun.cancel();
     };
   }
 
-  return { start, requestRun, requestDebouncedRun, flushDebouncedRun: requestDebouncedRun.flush };
+  return { enableRetries, requestRun, requestDebouncedRun, flushDebouncedRun: requestDebouncedRun.flush };
 }

@@ -2,7 +2,7 @@ import { buildEndorsement, buildInstructor, buildStudent } from "../support/buil
 import { pressButton, pressTab } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
 
-test("7: Save PDF shares a PDF with the full text, the student's name and the certificate number", async () => {
+test("Save PDF shares a PDF with the full text, the student's name and the certificate number", async () => {
   const text = "I certify that this pilot has received the tailwheel training of 14 CFR § 61.31(i).";
   const endorsement = buildEndorsement({ code: "tailwheel", text });
   const { adapters } = await renderApp({

@@ -3,7 +3,7 @@ import { buildStudent, STUDENT_ID } from "../support/builders";
 import { pressButton, pressRadio, pressTab } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
 
-test("8: with the camera denied, the library is offered and its image attaches to the student", async () => {
+test("with the camera denied, the library is offered and its image attaches to the student", async () => {
   const { adapters, services } = await renderApp({ seed: { students: [buildStudent()] } });
   adapters.imagePicker.setCameraDenied(true);
 

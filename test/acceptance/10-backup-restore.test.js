@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { createFakeCloudServer } from "../fakes/createFakeCloudServer";
-import { createDevice, readDeviceData } from "../support/backupDevices";
+import { createSeededDevice, readDeviceData } from "../support/backupDevices";
 import { STUDENT_ID } from "../support/builders";
 import { pressButton, pressTab } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
@@ -12,7 +12,7 @@ test.each([
 ])(
   "backup, delete all students and restore brings back every record and image, with sync %s",
   async (_, createCloud) => {
-    const { adapters } = await createDevice({ adapters: createFakeAdapters({ cloud: createCloud() }) });
+    const { adapters } = await createSeededDevice({ adapters: createFakeAdapters({ cloud: createCloud() }) });
     const app = await renderApp({ adapters });
     const { media, purge, students, sync } = app.services;
     const expectedData = readDeviceData(app);

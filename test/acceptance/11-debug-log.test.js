@@ -1,7 +1,7 @@
 import { act } from "@testing-library/react-native";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { createFakeCloudServer } from "../fakes/createFakeCloudServer";
-import { createDevice } from "../support/backupDevices";
+import { createSeededDevice } from "../support/backupDevices";
 import { pressButton, pressRadio, pressTab } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
 
@@ -12,7 +12,7 @@ function createErrorWithStudentName() {
 
 test("Export debug log shares a text file without student names, after failures that mention one", async () => {
   const adapters = createFakeAdapters({ cloud: createFakeCloudServer().createClient() });
-  const { services } = await renderApp(await createDevice({ adapters }));
+  const { services } = await renderApp(await createSeededDevice({ adapters }));
   const error = createErrorWithStudentName();
 
   adapters.cloud.getHead = adapters.cloud.listDocuments = () => Promise.reject(error);

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { RESTORE_ERROR_MESSAGES } from "../../app/screens/backup/errorMessages";
 import * as partsModule from "../../domain/backup/parts";
-import { createArchiveBytes, createDevice } from "../support/backupDevices";
+import { createArchiveBytes, createSeededDevice } from "../support/backupDevices";
 import { buildEndorsement, buildStudent } from "../support/builders";
 import { seedStore } from "../support/createTestServices";
 import { pressButton, pressTab } from "../support/interactions";
@@ -21,7 +21,7 @@ async function chooseBackupFile({ adapters }, archiveBytes) {
 
 /** Opens the restore confirmation on a device that has one student and two endorsements more than the backup. */
 async function openRestoreConfirmation() {
-  const device = await createDevice();
+  const device = await createSeededDevice();
   const archiveBytes = await createArchiveBytes(device);
   await seedStore(device.services.store, {
     students: [buildStudent({ id: "student-2" })],
@@ -34,7 +34,7 @@ async function openRestoreConfirmation() {
 }
 
 test("Settings counts the photos that are not in a backup, then shows the backup's date", async () => {
-  await renderApp(await createDevice());
+  await renderApp(await createSeededDevice());
   await pressTab("Settings");
   await pressButton(/4 photos are not in a backup/);
   await pressButton("Back up now");
@@ -45,7 +45,7 @@ test("Settings counts the photos that are not in a backup, then shows the backup
 });
 
 test("a cancelled share is reported as not saved", async () => {
-  const { adapters } = await openBackupScreen(await createDevice());
+  const { adapters } = await openBackupScreen(await createSeededDevice());
   adapters.share.setNextResult("cancelled");
   await pressButton("Back up now");
   expect(await screen.findByText("Backup not saved")).toBeOnTheScreen();
@@ -53,7 +53,7 @@ test("a cancelled share is reported as not saved", async () => {
 });
 
 test("the screen stays awake only while a backup runs", async () => {
-  const { adapters } = await openBackupScreen(await createDevice());
+  const { adapters } = await openBackupScreen(await createSeededDevice());
   adapters.mediaStore.setDelay(300);
   await pressButton("Back up now");
   expect(adapters.keepAwake.isActive()).toBe(true);
@@ -63,7 +63,7 @@ test("the screen stays awake only while a backup runs", async () => {
 });
 
 test("Cancel stops a backup in progress", async () => {
-  const { adapters } = await openBackupScreen(await createDevice());
+  const { adapters } = await openBackupScreen(await createSeededDevice());
   adapters.mediaStore.setDelay(300);
   await pressButton("Back up now");
   await screen.findByRole("progressbar", { name: "Gathering records and photos" });
@@ -73,7 +73,7 @@ test("Cancel stops a backup in progress", async () => {
 });
 
 test("a finished backup names the photos that it left out", async () => {
-  await openBackupScreen(await createDevice({ imageIds: ["portrait", "signed-copy", "signature"] }));
+  await openBackupScreen(await createSeededDevice({ imageIds: ["portrait", "signed-copy", "signature"] }));
   await pressButton("Back up now");
   expect(await screen.findByText("Backup saved without 1 photo")).toBeOnTheScreen();
   expect(screen.getByText(/Maya Okafor • Medical/)).toBeOnTheScreen();
@@ -81,7 +81,7 @@ test("a finished backup names the photos that it left out", async () => {
 
 test("a backup that needs two files shares them one after the other", async () => {
   jest.spyOn(partsModule, "splitIntoParts").mockImplementationOnce((_, files) => [files.slice(0, 2), files.slice(2)]);
-  const { adapters } = await openBackupScreen(await createDevice());
+  const { adapters } = await openBackupScreen(await createSeededDevice());
   await pressButton("Back up now");
   await pressButton("Save part 2");
   await screen.findByText("Backup saved");
@@ -89,7 +89,7 @@ test("a backup that needs two files shares them one after the other", async () =
 });
 
 test("a truncated file gets its own message", async () => {
-  const device = await createDevice();
+  const device = await createSeededDevice();
   const archiveBytes = await createArchiveBytes(device);
   await chooseBackupFile(await openBackupScreen(device), archiveBytes.slice(0, 500));
   expect(await screen.findByText("This backup is incomplete")).toBeOnTheScreen();
@@ -121,8 +121,8 @@ test("the confirmation warns when Back up first was not saved", async () => {
 });
 
 test("Add missing photos only clears the list of photos on another device", async () => {
-  const archiveBytes = await createArchiveBytes(await createDevice());
-  const app = await openBackupScreen(await createDevice({ imageIds: [] }));
+  const archiveBytes = await createArchiveBytes(await createSeededDevice());
+  const app = await openBackupScreen(await createSeededDevice({ imageIds: [] }));
   await screen.findByText(/4 photos are on another device/);
   await chooseBackupFile(app, archiveBytes);
   await pressButton("Add missing photos only");

@@ -37,7 +37,7 @@ export function createFakeNotifications() {
       permissionResponse = status;
     },
     getPermissionRequestCount: () => permissionRequestCount,
-    listScheduled: () => [...scheduledById.values()].sort((first, second) => first.fireAt - second.fireAt),
+    listScheduled: () => [...scheduledById.values()].sort((left, right) => left.fireAt - right.fireAt),
     /** A tap that has no subscriber yet is delivered to the first one, like a cold start. */
     simulateTap(data) {
       if (tapListeners.countListeners() === 0) coldStartTapData = data;

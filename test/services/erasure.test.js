@@ -29,7 +29,7 @@ async function purgeAfterRetention() {
 
 describe.each([
   ["a field", ({ students }) => students.updateStudent(STUDENT_ID, { notes: "Late edit" })],
-  ["a new child", ({ events }) => events.createEvent(STUDENT_ID, buildEvent({ notes: "Late edit" }))],
+  ["a new child", ({ events }) => events.addEvent(STUDENT_ID, buildEvent({ notes: "Late edit" }))],
 ])("%s that a stale device stamped after the delete", (_description, editStudent) => {
   beforeEach(async () => {
     await phone.services.students.deleteStudent(STUDENT_ID);
@@ -91,7 +91,7 @@ test.each([
 test("the children of a recovered student are kept when they are pulled before the student", async () => {
   await phone.services.students.deleteStudent(STUDENT_ID);
   await syncInOrder(phone, tablet);
-  await tablet.services.students.restoreStudent(STUDENT_ID);
+  await tablet.services.students.undeleteStudent(STUDENT_ID);
   await purgeAfterRetention();
   const [student, ...children] = ["student", "endorsement"].map((type) =>
     tablet.services.store.listDirtyRecords().find(({ recordType }) => recordType === type),

@@ -23,7 +23,7 @@ async function setUpEvents(itemProgress = []) {
 test("a pass completes the gate item on the date that was entered", async () => {
   const { events, getProgress } = await setUpEvents();
 
-  await events.createEvent(STUDENT_ID, PASS);
+  await events.addEvent(STUDENT_ID, PASS);
 
   expect(getProgress(firstGate)).toMatchObject({ complete: true, completedAt: "2027-02-20" });
 });
@@ -31,7 +31,7 @@ test("a pass completes the gate item on the date that was entered", async () => 
 test.each(["pending", "fail"])("the result %s leaves the gate item incomplete", async (result) => {
   const { events, getProgress } = await setUpEvents();
 
-  await events.createEvent(STUDENT_ID, { ...PASS, result });
+  await events.addEvent(STUDENT_ID, { ...PASS, result });
 
   expect(getProgress(firstGate).complete).toBe(false);
 });
@@ -39,14 +39,14 @@ test.each(["pending", "fail"])("the result %s leaves the gate item incomplete", 
 test("a failure keeps a gate item that was marked by hand", async () => {
   const { events, getProgress } = await setUpEvents([buildItemProgress(firstGate)]);
 
-  await events.createEvent(STUDENT_ID, { ...PASS, result: "fail" });
+  await events.addEvent(STUDENT_ID, { ...PASS, result: "fail" });
 
   expect(getProgress(firstGate).complete).toBe(true);
 });
 
 test("correcting the date of a pass corrects the gate item's date", async () => {
   const { events, getProgress } = await setUpEvents();
-  const { id } = await events.createEvent(STUDENT_ID, PASS);
+  const { id } = await events.addEvent(STUDENT_ID, PASS);
 
   await events.updateEvent(STUDENT_ID, id, { at: "2027-02-18T12:00:00.000Z", localDate: "2027-02-18" });
 
@@ -55,7 +55,7 @@ test("correcting the date of a pass corrects the gate item's date", async () => 
 
 test("correcting a pass to a failure clears the gate item", async () => {
   const { events, getProgress } = await setUpEvents();
-  const { id } = await events.createEvent(STUDENT_ID, PASS);
+  const { id } = await events.addEvent(STUDENT_ID, PASS);
 
   await events.updateEvent(STUDENT_ID, id, { result: "fail" });
 
@@ -64,7 +64,7 @@ test("correcting a pass to a failure clears the gate item", async () => {
 
 test("moving a pass to another gate moves the completion", async () => {
   const { events, getProgress } = await setUpEvents();
-  const { id } = await events.createEvent(STUDENT_ID, PASS);
+  const { id } = await events.addEvent(STUDENT_ID, PASS);
 
   await events.updateEvent(STUDENT_ID, id, { gateItemId: secondGate.id, stage: 2 });
 
@@ -73,7 +73,7 @@ test("moving a pass to another gate moves the completion", async () => {
 
 test("deleting the only pass clears the gate item", async () => {
   const { events, getProgress } = await setUpEvents();
-  const { id } = await events.createEvent(STUDENT_ID, PASS);
+  const { id } = await events.addEvent(STUDENT_ID, PASS);
 
   await events.deleteEvent(STUDENT_ID, id);
 
@@ -82,8 +82,8 @@ test("deleting the only pass clears the gate item", async () => {
 
 test("deleting a duplicate pass keeps the gate item complete", async () => {
   const { events, getProgress } = await setUpEvents();
-  await events.createEvent(STUDENT_ID, PASS);
-  const { id } = await events.createEvent(STUDENT_ID, PASS);
+  await events.addEvent(STUDENT_ID, PASS);
+  const { id } = await events.addEvent(STUDENT_ID, PASS);
 
   await events.deleteEvent(STUDENT_ID, id);
 
@@ -93,8 +93,8 @@ test("deleting a duplicate pass keeps the gate item complete", async () => {
 test("each attempt is its own event", async () => {
   const { events, listEvents } = await setUpEvents();
 
-  await events.createEvent(STUDENT_ID, { ...PASS, result: "fail" });
-  await events.createEvent(STUDENT_ID, PASS);
+  await events.addEvent(STUDENT_ID, { ...PASS, result: "fail" });
+  await events.addEvent(STUDENT_ID, PASS);
 
   expect(listEvents().map((event) => event.result)).toEqual(["fail", "pass"]);
 });

@@ -31,7 +31,7 @@ describe("a student just below the edit limit, whose records grow when every fie
 
   test("can be undeleted", async () => {
     await phone.services.students.deleteStudent(STUDENT_ID);
-    await phone.services.students.restoreStudent(STUDENT_ID);
+    await phone.services.students.undeleteStudent(STUDENT_ID);
     expect(listEvents(await relaunchDevice(phone))).toHaveLength(4_001);
   });
 

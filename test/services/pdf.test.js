@@ -14,7 +14,7 @@ import { createTestServices } from "../support/createTestServices";
 
 const SIGNATURE_ID = "signature-1";
 
-async function setUp(seed) {
+async function setUpPdf(seed) {
   const { adapters, services } = await createTestServices({
     seed: { instructor: buildInstructor(), students: [buildStudent()], ...seed },
   });
@@ -24,7 +24,7 @@ async function setUp(seed) {
 
 async function renderEndorsement(overrides, seed) {
   const endorsement = buildEndorsement(overrides);
-  const { pdf, getSharedHtml } = await setUp({ endorsements: [endorsement], ...seed });
+  const { pdf, getSharedHtml } = await setUpPdf({ endorsements: [endorsement], ...seed });
   await pdf.shareEndorsementsPdf(STUDENT_ID, [endorsement.id]);
   return getSharedHtml();
 }
@@ -78,13 +78,13 @@ describe("endorsement PDF", () => {
 
   test("has a box for each requested endorsement only", async () => {
     const endorsements = ["preSoloKnowledge", "soloInitial", "tailwheel"].map((code) => buildEndorsement({ code }));
-    const { pdf, getSharedHtml } = await setUp({ endorsements });
+    const { pdf, getSharedHtml } = await setUpPdf({ endorsements });
     await pdf.shareEndorsementsPdf(STUDENT_ID, [endorsements[0].id, endorsements[1].id]);
     expect(getSharedHtml().match(/<article>/g)).toHaveLength(2);
   });
 
   test("rejects an unknown endorsement", async () => {
-    const { pdf } = await setUp();
+    const { pdf } = await setUpPdf();
     await expect(pdf.shareEndorsementsPdf(STUDENT_ID, ["unknown"])).rejects.toMatchObject({ code: "record/not-found" });
   });
 });
@@ -114,20 +114,20 @@ describe("student record PDF", () => {
     "Valid through Jan 31, 2032",
     "No expiry entered",
   ])("contains %s", async (expectedText) => {
-    const { pdf, getSharedHtml } = await setUp(seed);
+    const { pdf, getSharedHtml } = await setUpPdf(seed);
     await pdf.shareStudentRecordPdf(STUDENT_ID);
     expect(getSharedHtml()).toContain(expectedText);
   });
 
   test("says so when a student has no template", async () => {
-    const { pdf, getSharedHtml } = await setUp();
+    const { pdf, getSharedHtml } = await setUpPdf();
     await pdf.shareStudentRecordPdf(STUDENT_ID);
     expect(getSharedHtml()).toContain("No template assigned.");
   });
 });
 
 test("the instructor record PDF gives each test its result and date", async () => {
-  const { pdf, getSharedHtml } = await setUp({
+  const { pdf, getSharedHtml } = await setUpPdf({
     endorsements: [buildEndorsement({ code: "privatePracticalTest", rating: "private" })],
     events: [
       buildEvent({ type: "checkride", rating: "private", result: "pass", at: new Date(2027, 2, 10, 9).toISOString() }),
@@ -168,21 +168,21 @@ describe.each([
   };
 
   test("keeps users' text as text", async () => {
-    const { pdf, getSharedHtml } = await setUp(seed);
+    const { pdf, getSharedHtml } = await setUpPdf(seed);
     await sharePdf(pdf);
     expect(getSharedHtml()).toContain("&lt;u&gt;crosswind &lt; 8 kt &amp; dry");
     expect(getSharedHtml()).not.toContain("<u>");
   });
 
   test("gives two exports at one instant distinct file names", async () => {
-    const { pdf, adapters } = await setUp(seed);
+    const { pdf, adapters } = await setUpPdf(seed);
     await sharePdf(pdf);
     await sharePdf(pdf);
     expect(new Set(adapters.share.sharedFiles.map(({ fileName }) => fileName)).size).toBe(2);
   });
 
   test("shares nothing when printing fails", async () => {
-    const { pdf, adapters } = await setUp(seed);
+    const { pdf, adapters } = await setUpPdf(seed);
     adapters.printer.failNextPrint();
     await expect(sharePdf(pdf)).rejects.toThrow("print failure");
     expect(adapters.share.sharedFiles).toEqual([]);

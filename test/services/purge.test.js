@@ -60,7 +60,7 @@ test("purges when day 30 arrives while the app is running", async () => {
 test("keeps the photo of a student who is restored during the sync", async () => {
   const { adapters, students, media, sync, purge } = await setUpDeletedStudent();
   adapters.clock.setNow(START_OF_DAY_30);
-  sync.syncNow.mockImplementation(() => students.restoreStudent(STUDENT_ID).then(() => true));
+  sync.syncNow.mockImplementation(() => students.undeleteStudent(STUDENT_ID).then(() => true));
   await purge.purgeDueStudents();
   expect(await media.listStoredImageIds()).toHaveLength(1);
 });

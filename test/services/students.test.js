@@ -73,6 +73,6 @@ test("restores a deleted student with the children", async () => {
   const { students, store } = await setUpServices();
   const { endorsements } = store.getStudentRecords(STUDENT_ID);
   await students.deleteStudent(STUDENT_ID);
-  await students.restoreStudent(STUDENT_ID);
+  await students.undeleteStudent(STUDENT_ID);
   expect(store.getStudentRecords(STUDENT_ID)).toMatchObject({ student: { status: "soloed" }, endorsements });
 });

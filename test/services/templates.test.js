@@ -1,12 +1,12 @@
 import { BUILT_IN_TEMPLATES_BY_ID } from "../../constants/templates";
 import { calculateCompletion } from "../../domain/checklist/completion";
 import { listEarlierTraining } from "../../domain/checklist/earlierTraining";
-import { createDraft } from "../../domain/templates/templateDraft";
+import { createTemplateDraft } from "../../domain/templates/templateDraft";
 import { buildItemProgress, buildStudent, buildTemplate, STUDENT_ID, TEMPLATE_ID } from "../support/builders";
 import { createTestServices } from "../support/createTestServices";
 
 const TEMPLATE = buildTemplate({ itemCount: 3 });
-const DRAFT = createDraft(TEMPLATE);
+const DRAFT = createTemplateDraft(TEMPLATE);
 const [FIRST_ITEM, SECOND_ITEM, THIRD_ITEM] = DRAFT.items;
 const PROGRESS = [
   buildItemProgress(FIRST_ITEM),

@@ -40,7 +40,7 @@ export function addImages(adapters, imageIds) {
 }
 
 /** Returns a device, { adapters, services }, with the records of seed and an image for each of imageIds. */
-export async function createDevice({ seed = buildBackupSeed(), imageIds = IMAGE_IDS, adapters } = {}) {
+export async function createSeededDevice({ seed = buildBackupSeed(), imageIds = IMAGE_IDS, adapters } = {}) {
   const device = await createTestServices({ adapters, seed });
   addImages(device.adapters, imageIds);
   return device;

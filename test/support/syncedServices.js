@@ -2,7 +2,7 @@ import { deriveEncryptionKey } from "../../domain/sync/syncKey";
 import { decryptDocuments } from "../../services/sync/encryption";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { createFakeCloudServer } from "../fakes/createFakeCloudServer";
-import { createDevice } from "./backupDevices";
+import { createSeededDevice } from "./backupDevices";
 import { createTestServices } from "./createTestServices";
 import { syncDevices } from "./sync/devices";
 
@@ -34,7 +34,7 @@ export async function joinDevice(device, firstDevice) {
 /** Returns { server, phone, tablet }. Both hold the records of buildBackupSeed(), and only phone has the images. */
 export async function createSyncedDevices() {
   const server = createFakeCloudServer();
-  const phone = await createDevice({ adapters: createFakeAdapters({ cloud: server.createClient() }) });
+  const phone = await createSeededDevice({ adapters: createFakeAdapters({ cloud: server.createClient() }) });
   const tablet = await createEmptyDevice(server);
   await syncInOrder(phone);
   await joinDevice(tablet, phone);

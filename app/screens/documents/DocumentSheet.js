@@ -12,8 +12,8 @@ import useForm from "../../../context/useForm";
 import useToday from "../../../context/useToday";
 import {
   changeDocumentType,
-  createDocumentFormValues,
-  createDocumentSchema,
+  createDocumentFormSchema,
+  toDocumentFormValues,
 } from "../../../domain/documents/documentForm";
 import { pickChangedValues, toOptions } from "../../../domain/forms";
 import DocumentPhotoField from "./DocumentPhotoField";
@@ -27,10 +27,10 @@ export default function DocumentSheet({ studentId, document, initialType = "medi
   const { documents } = useServices();
   const { showSnackbar } = useFeedback();
   const today = useToday();
-  const [savedValues] = useState(() => createDocumentFormValues(document ?? { type: initialType }));
+  const [savedValues] = useState(() => toDocumentFormValues(document ?? { type: initialType }));
   const form = useForm({
     initialValues: { ...savedValues, ...draftValues },
-    validationSchema: () => createDocumentSchema(today),
+    validationSchema: () => createDocumentFormSchema(today),
     async onSave(values) {
       if (document) await documents.updateDocument(document, pickChangedValues(savedValues, values));
       else await documents.addDocument(studentId, values);

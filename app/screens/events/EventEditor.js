@@ -49,7 +49,7 @@ export default function EventEditor({ studentRecords, event, initialFields }) {
   async function saveEvent(values, initialValues) {
     const savedEvent = event
       ? await events.updateEvent(student.id, event.id, toEventChanges(initialValues, values, template))
-      : await events.createEvent(student.id, toEventFields(values, template));
+      : await events.addEvent(student.id, toEventFields(values, template));
     closeEditor();
     showSnackbar({ message: `${getEventTitle(savedEvent)} saved` });
     // Not awaited, so that a failure in the offer cannot make the retry save the event twice.
@@ -60,7 +60,7 @@ export default function EventEditor({ studentRecords, event, initialFields }) {
     // Closing first keeps this screen from reporting that another device deleted the event.
     closeEditor();
     await events.deleteEvent(student.id, event.id);
-    const restoreEvent = () => runAction(() => events.createEvent(student.id, event));
+    const restoreEvent = () => runAction(() => events.addEvent(student.id, event));
     showSnackbar({ message: `${getEventTitle(event)} deleted`, action: { label: "Undo", onPress: restoreEvent } });
   }
 

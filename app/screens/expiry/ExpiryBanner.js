@@ -1,7 +1,7 @@
 import Banner from "../../../components/Banner";
 import { useStudentSummary } from "../../../context/useStudentSummaries";
 import useToday from "../../../context/useToday";
-import { describeItem } from "../../../domain/status/itemLabels";
+import { describeExpiryItem } from "../../../domain/status/itemLabels";
 import { getRenewal } from "../../../domain/status/renewal";
 import { STATUS_STYLES } from "../../../domain/status/statusLabels";
 import useFixNavigation from "./useFixNavigation";
@@ -18,7 +18,7 @@ export default function ExpiryBanner({ studentRecords, style }) {
       {item && (
         <Banner
           {...STATUS_STYLES[item.status]}
-          message={describeItem(item, today) + suffix}
+          message={describeExpiryItem(item, today) + suffix}
           action={renewal && { label: renewal.label, onPress: () => openFix(item.student.id, renewal.fix) }}
           style={style}
         />

@@ -38,8 +38,8 @@ export default function RecentlyDeletedScreen({ navigation }) {
     .map(({ student }) => student)
     .sort((left, right) => compareStrings(right.deletedAt, left.deletedAt));
 
-  async function restoreStudent(student) {
-    if (!(await runAction(() => students.restoreStudent(student.id)))) return;
+  async function undeleteStudent(student) {
+    if (!(await runAction(() => students.undeleteStudent(student.id)))) return;
     const openStudent = () => navigation.navigate("StudentDetail", { studentId: student.id });
     showSnackbar({ message: `${getDisplayName(student)} restored`, action: { label: "Open", onPress: openStudent } });
   }
@@ -54,7 +54,7 @@ export default function RecentlyDeletedScreen({ navigation }) {
             subtitle={describeTimeLeft(student, today)}
             leading={<StudentAvatar student={student} size={40} />}
             control={
-              <LinkButton label="Restore" aria-label={`Restore ${name}`} onPress={() => restoreStudent(student)} />
+              <LinkButton label="Restore" aria-label={`Restore ${name}`} onPress={() => undeleteStudent(student)} />
             }
           />
         </CardSegment>

@@ -44,7 +44,7 @@ export default function useSaveStudent() {
     const choice = duplicate ? await showDialog(buildDuplicateDialog(duplicate)) : "add";
     if (!choice) return null;
     if (choice === "open") {
-      if (duplicate.student.deleted) await students.restoreStudent(duplicate.student.id);
+      if (duplicate.student.deleted) await students.undeleteStudent(duplicate.student.id);
       return duplicate.student.id;
     }
     const { id } = await students.addStudent(fields);

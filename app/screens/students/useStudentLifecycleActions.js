@@ -25,7 +25,7 @@ export default function useStudentLifecycleActions(studentRecords) {
   const unarchiveStudent = () => runWithUndo(students.unarchiveStudent, students.archiveStudent, "unarchived");
 
   async function deleteStudent() {
-    if (await runWithUndo(students.deleteStudent, students.restoreStudent, "deleted")) navigation.popTo("Tabs");
+    if (await runWithUndo(students.deleteStudent, students.undeleteStudent, "deleted")) navigation.popTo("Tabs");
   }
 
   async function confirmDeletion() {

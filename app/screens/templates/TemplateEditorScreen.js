@@ -18,7 +18,12 @@ import useForm from "../../../context/useForm";
 import { useStudentRecordsList, useTemplate } from "../../../context/useRecords";
 import { toOptions } from "../../../domain/forms";
 import { countTemplateStudents } from "../../../domain/templates/templateChoice";
-import { EMPTY_DRAFT, TEMPLATE_SCHEMA, createDraft, findItemCountError } from "../../../domain/templates/templateDraft";
+import {
+  createTemplateDraft,
+  EMPTY_DRAFT,
+  findItemCountError,
+  TEMPLATE_SCHEMA,
+} from "../../../domain/templates/templateDraft";
 import { formatCount } from "../../../domain/text";
 import DeletedRecordScreen from "../../common/DeletedRecordScreen";
 import PasteListSheet from "./PasteListSheet";
@@ -32,7 +37,7 @@ const PATH_OPTIONS = toOptions(TRAINING_PATH_LABELS);
 function createInitialDraft({ store, templates }, { templateId, copiedTemplateId }) {
   const template = store.getTemplate(templateId ?? copiedTemplateId);
   if (!template) return EMPTY_DRAFT;
-  return templateId ? createDraft(template) : templates.createDraftCopy(template);
+  return templateId ? createTemplateDraft(template) : templates.createDraftCopy(template);
 }
 
 /** Route params: templateId to edit an own template, copiedTemplateId to start from a copy, or neither. */

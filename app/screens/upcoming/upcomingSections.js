@@ -4,15 +4,15 @@ import RetestRow from "./RetestRow";
 import ScheduledEventRow from "./ScheduledEventRow";
 import StageCheckRow from "./StageCheckRow";
 
-const getItemId = ({ record }) => record.id;
+const getRecordId = ({ record }) => record.id;
 const getStudentId = ({ student }) => student.id;
 const getEventId = ({ event }) => event.id;
 
 /** In display order. Each key names a list in the result of buildUpcoming. */
 export const UPCOMING_SECTIONS = {
-  instructorAlerts: { title: "Your certificate", Row: ExpiryRow, getId: getItemId },
-  expired: { title: "Expired", Row: ExpiryRow, getId: getItemId },
-  expiring: { title: "Expiring soon", Row: ExpiryRow, getId: getItemId },
+  instructorAlerts: { title: "Your certificate", Row: ExpiryRow, getId: getRecordId },
+  expired: { title: "Expired", Row: ExpiryRow, getId: getRecordId },
+  expiring: { title: "Expiring soon", Row: ExpiryRow, getId: getRecordId },
   stageChecks: { title: "Needs a stage check", Row: StageCheckRow, getId: getStudentId },
   retests: { title: "Checkride to finish", Row: RetestRow, getId: getStudentId },
   awaitingResult: { title: "How did it go?", Row: AwaitingResultRow, getId: getEventId },

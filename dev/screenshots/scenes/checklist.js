@@ -3,12 +3,12 @@ import { openStudent, pressButton } from "../steps";
 
 /** A scene that opens the student studentName, presses each of buttonNames, and then runs finishScene if given. */
 function createScene(name, studentName, buttonNames = [], finishScene) {
-  async function run(page) {
+  async function runScene(page) {
     await openStudent(page, studentName);
     for (const buttonName of buttonNames) await pressButton(page, buttonName);
     await finishScene?.(page);
   }
-  return { name, run };
+  return { name, run: runScene };
 }
 
 const markNextItem = (page) => page.getByRole("checkbox").filter({ hasText: "Next up" }).click();

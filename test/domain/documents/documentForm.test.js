@@ -1,13 +1,13 @@
 import {
   changeDocumentType,
   changeExamValues,
-  createDocumentFormValues,
-  createDocumentSchema,
+  createDocumentFormSchema,
+  toDocumentFormValues,
 } from "../../../domain/documents/documentForm";
 
-const EMPTY_MEDICAL = createDocumentFormValues({ type: "medical" });
+const EMPTY_MEDICAL = toDocumentFormValues({ type: "medical" });
 const CALCULATED_MEDICAL = changeExamValues(EMPTY_MEDICAL, { examDate: "2027-01-12", expiryBasis: "under40" });
-const schema = createDocumentSchema("2027-03-01");
+const schema = createDocumentFormSchema("2027-03-01");
 
 describe("changeExamValues", () => {
   test("leaves expiresAt empty until the age is chosen", () => {
@@ -31,7 +31,7 @@ describe("changeExamValues", () => {
 describe("changeDocumentType", () => {
   test("does not pass a calculated date on to a student certificate", () => {
     expect(changeDocumentType(CALCULATED_MEDICAL, "studentPilotCert")).toEqual(
-      createDocumentFormValues({ type: "studentPilotCert" }),
+      toDocumentFormValues({ type: "studentPilotCert" }),
     );
   });
 
@@ -40,7 +40,7 @@ describe("changeDocumentType", () => {
   });
 });
 
-describe("createDocumentSchema", () => {
+describe("createDocumentFormSchema", () => {
   test.each([
     ["a medical with a date and no photo", { expiresAt: "2029-01-31" }],
     ["a medical with a photo and no date", { photoUri: "file:///photo.heic" }],

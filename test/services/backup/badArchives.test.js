@@ -3,7 +3,7 @@ import { strToU8, unzipSync, zipSync } from "fflate";
 import {
   buildImageBytes,
   createArchiveBytes,
-  createDevice,
+  createSeededDevice,
   pickArchiveBytes,
   readDeviceData,
   replaceEntries,
@@ -103,13 +103,13 @@ const CONTENT_CASES = [
 let validBytes;
 
 beforeAll(async () => {
-  validBytes = await createArchiveBytes(await createDevice());
+  validBytes = await createArchiveBytes(await createSeededDevice());
 });
 
 test.each([...STRUCTURE_CASES, ...CONTENT_CASES])(
   "rejects %s as backup/%s and changes nothing",
   async (_, errorName, corruptArchive) => {
-    const device = await createDevice();
+    const device = await createSeededDevice();
     const expectedData = readDeviceData(device);
     await expect(pickArchiveBytes(device, corruptArchive(validBytes))).rejects.toMatchObject({
       code: `backup/${errorName}`,
@@ -121,12 +121,14 @@ test.each([...STRUCTURE_CASES, ...CONTENT_CASES])(
 
 test.each(STRUCTURE_CASES)("rejects %s before it reads any record or image", async (_, __, corruptArchive) => {
   const onProgress = jest.fn();
-  await expect(pickArchiveBytes(await createDevice(), corruptArchive(validBytes), { onProgress })).rejects.toThrow();
+  await expect(
+    pickArchiveBytes(await createSeededDevice(), corruptArchive(validBytes), { onProgress }),
+  ).rejects.toThrow();
   expect(onProgress).not.toHaveBeenCalled();
 });
 
 test("reports an archive cut at any length as truncated", async () => {
-  const device = await createDevice();
+  const device = await createSeededDevice();
   for (let length = 4; length < validBytes.length; length += 37) {
     await expect(pickArchiveBytes(device, validBytes.slice(0, length))).rejects.toMatchObject({
       code: "backup/truncated",
@@ -135,7 +137,7 @@ test("reports an archive cut at any length as truncated", async () => {
 });
 
 test("any changed byte gives a backup error or the original records", async () => {
-  const device = await createDevice();
+  const device = await createSeededDevice();
   const { tables } = await pickArchiveBytes(device, validBytes);
   const property = fc.asyncProperty(
     fc.nat(validBytes.length - 1),
@@ -152,6 +154,6 @@ test("any changed byte gives a backup error or the original records", async () =
 });
 
 test("accepts a top-level directory written with backslashes", async () => {
-  const archive = await pickArchiveBytes(await createDevice(), prefixEntryNames(validBytes, "My backup\\"));
+  const archive = await pickArchiveBytes(await createSeededDevice(), prefixEntryNames(validBytes, "My backup\\"));
   expect(archive.imageFiles).toHaveLength(4);
 });

@@ -6,7 +6,7 @@ import {
   addImages,
   createArchiveBytes,
   createCancellingOptions,
-  createDevice,
+  createSeededDevice,
   readJsonEntry,
 } from "../../support/backupDevices";
 import { buildDocument } from "../../support/builders";
@@ -19,7 +19,7 @@ let adapters;
 let backup;
 
 beforeEach(async () => {
-  device = await createDevice();
+  device = await createSeededDevice();
   ({ adapters } = device);
   ({ backup } = device.services);
 });
@@ -175,7 +175,7 @@ describe("cache", () => {
   });
 
   test("removes at launch a picked file that was open when the app was killed", async () => {
-    adapters.documentPicker.setNextFile(await createArchiveBytes(await createDevice()));
+    adapters.documentPicker.setNextFile(await createArchiveBytes(await createSeededDevice()));
     await backup.pickArchive();
     await launchServices();
     expect(adapters.files.listUris()).toEqual([]);

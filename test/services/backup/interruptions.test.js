@@ -2,7 +2,7 @@ import {
   confirmAndRestore,
   createArchiveBytes,
   createCancellingOptions,
-  createDevice,
+  createSeededDevice,
   pickArchiveBytes,
   readDeviceData,
   restoreArchiveBytes,
@@ -39,7 +39,7 @@ function createDeviceWithOldData() {
     students: [buildStudent({ photoId: "old-portrait", notes: "Old notes" }), buildStudent({ id: "student-2" })],
     documents: [buildDocument({ id: "old-document", imageId: "old-medical" })],
   };
-  return createDevice({ seed, imageIds: ["old-portrait", "old-medical"] });
+  return createSeededDevice({ seed, imageIds: ["old-portrait", "old-medical"] });
 }
 
 /** Awaits beforeWrite(label) before each write, where label has the form used in RESTORE_WRITES. */
@@ -91,7 +91,7 @@ async function relaunchDevice({ adapters }) {
 }
 
 beforeAll(async () => {
-  const source = await createDevice();
+  const source = await createSeededDevice();
   archiveBytes = await createArchiveBytes(source);
   expectedData = { old: readDeviceData(await createDeviceWithOldData()), new: readDeviceData(source) };
 });

@@ -2,7 +2,7 @@ import {
   buildBackupSeed,
   buildImageBytes,
   createArchiveBytes,
-  createDevice,
+  createSeededDevice,
   pickArchiveBytes,
   readDeviceData,
   replaceRecords,
@@ -25,7 +25,7 @@ async function countAddedRecords(device) {
 }
 
 beforeEach(async () => {
-  source = await createDevice();
+  source = await createSeededDevice();
   archiveBytes = await createArchiveBytes(source);
 });
 
@@ -39,7 +39,7 @@ describe("restoreArchive", () => {
   test("restores a table that spans several files", async () => {
     const seed = { ...buildBackupSeed(), events: Array.from({ length: 501 }, () => buildEvent()) };
     const target = await createTestServices();
-    await restoreArchiveBytes(target, await createArchiveBytes(await createDevice({ seed })));
+    await restoreArchiveBytes(target, await createArchiveBytes(await createSeededDevice({ seed })));
     expect(target.services.store.getStudentRecords(STUDENT_ID).events).toEqual(seed.events);
   });
 
@@ -144,13 +144,13 @@ describe("importMissingImages", () => {
   }
 
   test("adds the images that records refer to", async () => {
-    const target = await createDevice({ imageIds: ["portrait"] });
+    const target = await createSeededDevice({ imageIds: ["portrait"] });
     expect(await importMissingImages(target)).toBe(3);
     expect(readDeviceData(target).images).toEqual(readDeviceData(source).images);
   });
 
   test("changes no record", async () => {
-    const target = await createDevice({ imageIds: [] });
+    const target = await createSeededDevice({ imageIds: [] });
     await updateStudent(target, { notes: "Newer than the backup" });
     const expectedRecords = target.services.store.listDirtyRecords();
     await importMissingImages(target);
@@ -158,7 +158,7 @@ describe("importMissingImages", () => {
   });
 
   test("skips an image that no record refers to any longer", async () => {
-    const target = await createDevice({ imageIds: [] });
+    const target = await createSeededDevice({ imageIds: [] });
     await updateStudent(target, { photoId: null });
     expect(await importMissingImages(target)).toBe(3);
     expect(target.adapters.mediaStore.images.has("portrait")).toBe(false);

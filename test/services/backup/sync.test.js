@@ -2,7 +2,7 @@ import { createFakeAdapters } from "../../fakes/createFakeAdapters";
 import { createFakeCloudServer } from "../../fakes/createFakeCloudServer";
 import {
   createArchiveBytes,
-  createDevice,
+  createSeededDevice,
   pickArchiveBytes,
   readDeviceData,
   restoreArchiveBytes,
@@ -17,7 +17,7 @@ let archiveBytes;
 
 beforeEach(async () => {
   const server = createFakeCloudServer();
-  phone = await createDevice({ adapters: createFakeAdapters({ cloud: server.createClient() }) });
+  phone = await createSeededDevice({ adapters: createFakeAdapters({ cloud: server.createClient() }) });
   tablet = await createTestServices({ adapters: createFakeAdapters({ cloud: server.createClient() }) });
   await phone.services.sync.syncNow();
   ({ syncKey } = await phone.services.sync.getSyncKey());
