@@ -6,11 +6,11 @@ import IconButton from "./IconButton";
 import useInputTheme from "./useInputTheme";
 
 /** label is both the placeholder and the spoken name. */
-export default function SearchField({ label, value, onChangeText, style }) {
+export default function SearchField({ label, value, onChangeText }) {
   const { colors } = useTheme();
   const { themeProps, textStyle } = useInputTheme();
   return (
-    <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.divider }, style]}>
+    <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
       <Icon name="search" />
       <TextInput
         {...themeProps}

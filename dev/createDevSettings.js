@@ -1,4 +1,4 @@
-import { createListenerSet } from "../test/fakes/createListenerSet";
+import { createEmitter } from "../services/emitter";
 
 const DEFAULT_SETTINGS = {
   isOffline: false,
@@ -12,14 +12,14 @@ const DEFAULT_SETTINGS = {
 
 /** Holds the device conditions that the dev entry simulates. They last until the next reload. */
 export function createDevSettings(initialValues) {
-  const { subscribe, notifyListeners } = createListenerSet();
+  const { subscribe, emit } = createEmitter();
   let values = { ...DEFAULT_SETTINGS, ...initialValues };
   return {
     subscribe,
     getValues: () => values,
     updateValues(changes) {
       values = { ...values, ...changes };
-      notifyListeners(changes);
+      emit(changes);
     },
   };
 }

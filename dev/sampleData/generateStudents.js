@@ -19,8 +19,8 @@ const ENDORSEMENT_CODES = [
 ];
 const DAYS_PER_ENDORSEMENT = 20;
 
-export const GENERATED_TEMPLATE_ID = "private-part141";
-export const GENERATED_ITEM_COUNT = 100;
+const GENERATED_TEMPLATE_ID = "private-part141";
+const GENERATED_ITEM_COUNT = 100;
 
 /** Returns a Park-Miller generator of integers from `min` to `max` inclusive. */
 function createRandomIntegerGenerator(seed) {

@@ -1,9 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
-import { buildDocument, buildEndorsement, buildInstructor, buildStudent } from "../support/builders";
+import {
+  buildCheckride,
+  buildDocument,
+  buildEndorsement,
+  buildInstructor,
+  buildKnowledgeTest,
+  buildStudent,
+} from "../support/builders";
 import { pressButton, pressRadio, pressTab } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
-import { buildCheckride, buildKnowledgeTest } from "../support/testEventBuilders";
 
 const endorsements = [buildEndorsement({ issuedAt: "2027-03-01" })];
 

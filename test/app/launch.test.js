@@ -1,16 +1,14 @@
 import { render, screen } from "@testing-library/react-native";
 import App from "../../app/App";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
-import { buildStudent } from "../support/builders";
+import { buildStudent, STUDENT_STORAGE_KEY } from "../support/builders";
 import { createTestServices } from "../support/createTestServices";
 import { pressButton } from "../support/interactions";
 import { renderApp, restartApp } from "../support/renderApp";
 
-const STUDENT_KEY = "shirttail/records/1/student/student-1";
-
 function renderWithStoredValue(text) {
   const adapters = createFakeAdapters();
-  adapters.storage.values.set(STUDENT_KEY, text);
+  adapters.storage.values.set(STUDENT_STORAGE_KEY, text);
   return renderApp({ adapters });
 }
 
@@ -34,9 +32,9 @@ test("does not repeat the corrupt partition notice once it is dismissed", async 
 test("opens although a malformed record fails the first render", async () => {
   jest.spyOn(console, "error").mockImplementation(() => {});
   const { adapters } = await createTestServices({ seed: { students: [buildStudent()] } });
-  const partition = JSON.parse(adapters.storage.values.get(STUDENT_KEY));
+  const partition = JSON.parse(adapters.storage.values.get(STUDENT_STORAGE_KEY));
   partition.tables.student[0].lastName = null;
-  adapters.storage.values.set(STUDENT_KEY, JSON.stringify(partition));
+  adapters.storage.values.set(STUDENT_STORAGE_KEY, JSON.stringify(partition));
   const { services } = await renderApp({ adapters });
   expect(services.log.exportText()).toContain("Render failed");
   expect(screen.getByText(/records on this device were damaged/)).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import {
+  buildCheckride,
   buildDocument,
   buildEndorsement,
   buildEvent,
@@ -11,7 +12,6 @@ import {
 } from "../support/builders";
 import { chooseDate, pressButton, pressTab } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
-import { buildCheckride } from "../support/testEventBuilders";
 
 const solo = buildEndorsement({ issuedAt: "2027-03-01" });
 

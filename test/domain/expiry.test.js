@@ -1,11 +1,11 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
+import { millisecondsInDay } from "date-fns/constants";
 import * as fc from "fast-check";
 import { countDaysBetween } from "../../domain/dates";
 import { calculateExpiryDate } from "../../domain/expiry";
 import { setTimeZone, TIME_ZONES } from "../support/timeZones";
 
-const DAY_MS = 86_400_000;
-const formatEpochDay = (epochDay) => new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
+const formatEpochDay = (epochDay) => new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10);
 
 test.each([
   ["America/Los_Angeles", "2027-03-01T17:00:00.000Z"],

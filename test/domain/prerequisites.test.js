@@ -1,7 +1,13 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { findMissingPrerequisites } from "../../domain/prerequisites";
-import { buildDocument, buildEndorsement, buildStudent, buildStudentRecords } from "../support/builders";
-import { buildCheckride, buildKnowledgeTest } from "../support/testEventBuilders";
+import {
+  buildCheckride,
+  buildDocument,
+  buildEndorsement,
+  buildKnowledgeTest,
+  buildStudent,
+  buildStudentRecords,
+} from "../support/builders";
 import { setTimeZone, TIME_ZONES } from "../support/timeZones";
 
 function buildTestEndorsement(code, overrides) {

@@ -6,10 +6,10 @@ import {
   buildDocument,
   buildEndorsement,
   buildInstructor,
+  buildKnowledgeTest,
   buildStudent,
   buildStudentRecords,
 } from "../support/builders";
-import { buildKnowledgeTest } from "../support/testEventBuilders";
 import { setTimeZone, TIME_ZONES } from "../support/timeZones";
 
 const LEAD_DAYS = [30, 14, 7, 0];

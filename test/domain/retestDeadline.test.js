@@ -1,7 +1,6 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { findRetestDeadline } from "../../domain/retestDeadline";
-import { buildStudentRecords } from "../support/builders";
-import { buildCheckride, buildKnowledgeTest } from "../support/testEventBuilders";
+import { buildCheckride, buildKnowledgeTest, buildStudentRecords } from "../support/builders";
 import { setTimeZone, TIME_ZONES } from "../support/timeZones";
 
 const buildFailure = (date) => buildCheckride(date, { result: "fail" });

@@ -1,6 +1,7 @@
 import { listStudentBadges, summarizeStudent } from "../../domain/studentSummary";
 import { buildUpcoming } from "../../domain/upcoming";
 import {
+  buildCheckride,
   buildDocument,
   buildEndorsement,
   buildEvent,
@@ -10,7 +11,6 @@ import {
   buildStudentRecords,
   buildTemplate,
 } from "../support/builders";
-import { buildCheckride } from "../support/testEventBuilders";
 
 const TODAY = "2027-05-18";
 const NOW = new Date(2027, 4, 18, 10);

@@ -1,7 +1,7 @@
-import { createListenerSet } from "./createListenerSet";
+import { createEmitter } from "../../services/emitter";
 
 export function createFakeAppState() {
-  const { subscribe, notifyListeners } = createListenerSet();
+  const { subscribe, emit } = createEmitter();
   let isActive = true;
   return {
     isActive: () => isActive,
@@ -9,7 +9,7 @@ export function createFakeAppState() {
 
     setActive(nextIsActive) {
       isActive = nextIsActive;
-      notifyListeners(isActive);
+      emit(isActive);
     },
   };
 }

@@ -24,7 +24,6 @@ export function createFakeDateTimePicker() {
     Component: FakeDateTimePicker,
 
     isOpen: () => openProps !== null,
-    getOpenProps,
     choose: (date) => getOpenProps().onChange(date),
     dismiss: () => getOpenProps().onDismiss(),
   };

@@ -1,13 +1,13 @@
 /** Each call picks a new URI unless `setNextResult` supplied a result. An Error as the result is thrown. */
 export function createFakeImagePicker() {
-  const openedSources = [];
+  let pickCount = 0;
   let isCameraDenied = false;
   let nextResult = null;
   let pendingResult = null;
 
   function pickImage(source) {
-    openedSources.push(source);
-    const result = nextResult ?? { status: "picked", uri: `file:///cache/${source}-${openedSources.length}.heic` };
+    pickCount += 1;
+    const result = nextResult ?? { status: "picked", uri: `file:///cache/${source}-${pickCount}.heic` };
     nextResult = null;
     if (result instanceof Error) throw result;
     return result;
@@ -22,7 +22,6 @@ export function createFakeImagePicker() {
       return result;
     },
 
-    openedSources,
     setCameraDenied(isDenied) {
       isCameraDenied = isDenied;
     },

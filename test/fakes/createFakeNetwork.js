@@ -1,7 +1,7 @@
-import { createListenerSet } from "./createListenerSet";
+import { createEmitter } from "../../services/emitter";
 
 export function createFakeNetwork() {
-  const { subscribe, notifyListeners } = createListenerSet();
+  const { subscribe, emit } = createEmitter();
   let isOnline = true;
   return {
     isOnline: async () => isOnline,
@@ -9,7 +9,7 @@ export function createFakeNetwork() {
 
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
-      notifyListeners(isOnline);
+      emit(isOnline);
     },
   };
 }

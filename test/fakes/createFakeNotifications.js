@@ -1,19 +1,18 @@
-import { createListenerSet } from "./createListenerSet";
+import { createEmitter } from "../../services/emitter";
 
-/** Permission starts as granted. As on a phone, a request changes it only while it is undetermined. */
+/** Permission starts as granted. As on a phone, a request grants it only while it is undetermined. */
 export function createFakeNotifications() {
   const scheduledById = new Map();
-  const tapListeners = createListenerSet();
+  const tapEmitter = createEmitter();
   let permissionStatus = "granted";
-  let permissionResponse = "granted";
   let permissionRequestCount = 0;
-  let coldStartTapData = null;
+  let pendingTapData = null;
 
   return {
     getPermissionStatus: async () => permissionStatus,
     async requestPermission() {
       permissionRequestCount += 1;
-      if (permissionStatus === "undetermined") permissionStatus = permissionResponse;
+      if (permissionStatus === "undetermined") permissionStatus = "granted";
       return permissionStatus;
     },
     listScheduledIds: async () => [...scheduledById.keys()],
@@ -24,24 +23,24 @@ export function createFakeNotifications() {
       scheduledById.delete(id);
     },
     subscribeToTaps(listener) {
-      if (coldStartTapData) listener(coldStartTapData);
-      coldStartTapData = null;
-      return tapListeners.subscribe(listener);
+      function deliverPendingTap() {
+        const data = pendingTapData;
+        pendingTapData = null;
+        if (data) listener(data);
+      }
+      deliverPendingTap();
+      return tapEmitter.subscribe(deliverPendingTap);
     },
 
     setPermissionStatus(status) {
       permissionStatus = status;
     },
-    /** Sets the user's answer to the system permission prompt. */
-    setPermissionResponse(status) {
-      permissionResponse = status;
-    },
     getPermissionRequestCount: () => permissionRequestCount,
     listScheduled: () => [...scheduledById.values()].sort((left, right) => left.fireAt - right.fireAt),
     /** A tap that has no subscriber yet is delivered to the first one, like a cold start. */
     simulateTap(data) {
-      if (tapListeners.countListeners() === 0) coldStartTapData = data;
-      tapListeners.notifyListeners(data);
+      pendingTapData = data;
+      tapEmitter.emit();
     },
   };
 }

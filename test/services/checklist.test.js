@@ -60,7 +60,9 @@ describe("setItemComplete", () => {
     const { adapters, checklist, listProgress } = await setUpChecklist();
     adapters.storage.failNextWrite();
 
-    await expect(checklist.setItemComplete(STUDENT_ID, firstItem.id, true)).rejects.toThrow();
+    await expect(checklist.setItemComplete(STUDENT_ID, firstItem.id, true)).rejects.toMatchObject({
+      code: "storage/write-failed",
+    });
 
     expect(listProgress()).toEqual([]);
   });

@@ -48,11 +48,17 @@ test("deletes a document with its photo", async () => {
   expect(adapters.mediaStore.images.size).toBe(0);
 });
 
+test("records when a document was marked No longer needed", async () => {
+  const { adapters, documents } = await setUpDocuments();
+  const document = await documents.addDocument(STUDENT_ID, { expiresAt: "2027-01-31" });
+  expect((await documents.setDismissed(document, true)).dismissedAt).toBe(adapters.clock.getNow().toISOString());
+});
+
 test("reverses No longer needed", async () => {
   const { documents } = await setUpDocuments();
   const document = await documents.addDocument(STUDENT_ID, { expiresAt: "2027-01-31" });
-  expect((await documents.setDismissed(document, true)).dismissedAt).not.toBeNull();
-  expect((await documents.setDismissed(document, false)).dismissedAt).toBeNull();
+  await documents.setDismissed(document, true);
+  expect(await documents.setDismissed(document, false)).toEqual(document);
 });
 
 test("keeps both of two signed copies attached at once to a slow MediaStore", async () => {

@@ -1,4 +1,4 @@
-import { buildEvent, STUDENT_ID, TEMPLATE_ID } from "../support/builders";
+import { buildEvent, STUDENT_ID, STUDENT_STORAGE_KEY, TEMPLATE_ID } from "../support/builders";
 import {
   advanceDays,
   createSyncedDevices,
@@ -7,8 +7,6 @@ import {
   relaunchDevice,
   syncInOrder,
 } from "../support/syncedServices";
-
-const STUDENT_KEY = `shirttail/records/1/student/${STUDENT_ID}`;
 
 let server;
 let phone;
@@ -74,10 +72,13 @@ test("a deleted template is erased with its items", async () => {
 });
 
 test.each([
-  ["a quarantined copy of the student", (values) => values.set(STUDENT_KEY, values.get(STUDENT_KEY).slice(0, -1))],
+  [
+    "a quarantined copy of the student",
+    (values) => values.set(STUDENT_STORAGE_KEY, values.get(STUDENT_STORAGE_KEY).slice(0, -1)),
+  ],
   [
     "the copy that a killed restore wrote",
-    (values) => values.set(STUDENT_KEY.replace("/1/", "/2/"), values.get(STUDENT_KEY)),
+    (values) => values.set(STUDENT_STORAGE_KEY.replace("/1/", "/2/"), values.get(STUDENT_STORAGE_KEY)),
   ],
 ])("%s does not outlast the purge", async (_description, changeStorage) => {
   changeStorage(phone.adapters.storage.values);

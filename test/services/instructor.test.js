@@ -23,7 +23,9 @@ test("stores a signature image with the profile", async () => {
 
 test("leaves no image behind when the profile is not saved", async () => {
   adapters.storage.failNextWrite();
-  await expect(services.instructor.updateProfile({}, SIGNATURE_URI)).rejects.toThrow();
+  await expect(services.instructor.updateProfile({}, SIGNATURE_URI)).rejects.toMatchObject({
+    code: "storage/write-failed",
+  });
   expect(await services.media.listStoredImageIds()).toEqual([]);
 });
 

@@ -1,8 +1,6 @@
 import { createArchiveBytes, IMAGE_IDS, readDeviceData } from "../support/backupDevices";
-import { STUDENT_ID } from "../support/builders";
+import { STUDENT_ID, STUDENT_STORAGE_KEY } from "../support/builders";
 import { createSyncedDevices, relaunchDevice, syncInOrder } from "../support/syncedServices";
-
-const STUDENT_KEY = `shirttail/records/1/student/${STUDENT_ID}`;
 
 let phone;
 let tablet;
@@ -14,9 +12,9 @@ beforeEach(async () => {
 /** Relaunches phone after corruptPartition(partition) has changed the stored student, and returns the stored text. */
 async function relaunchWithPartition(corruptPartition) {
   const { values } = phone.adapters.storage;
-  const partition = JSON.parse(values.get(STUDENT_KEY));
+  const partition = JSON.parse(values.get(STUDENT_STORAGE_KEY));
   corruptPartition(partition);
-  values.set(STUDENT_KEY, JSON.stringify(partition));
+  values.set(STUDENT_STORAGE_KEY, JSON.stringify(partition));
   phone = await relaunchDevice(phone);
   return JSON.stringify(partition);
 }
@@ -70,7 +68,7 @@ test("a malformed partition is not overwritten when it cannot be quarantined", a
   await phone.services.store.verifyRecords();
   const result = phone.services.students.updateStudent(STUDENT_ID, { notes: "Edited" });
   await expect(result).rejects.toMatchObject({ code: "storage/write-failed" });
-  expect(phone.adapters.storage.values.get(STUDENT_KEY)).toBe(storedText);
+  expect(phone.adapters.storage.values.get(STUDENT_STORAGE_KEY)).toBe(storedText);
 });
 
 describe("a partition with a newer formatVersion", () => {

@@ -1,8 +1,14 @@
-import { buildEndorsement, buildItemProgress, buildStudent, buildTemplate, STUDENT_ID } from "../support/builders";
+import {
+  buildEndorsement,
+  buildItemProgress,
+  buildStudent,
+  buildTemplate,
+  STUDENT_ID,
+  STUDENT_STORAGE_KEY,
+} from "../support/builders";
 import { createTestServices } from "../support/createTestServices";
 
 const OTHER_STUDENT = buildStudent({ id: "student-2", firstName: "Tom" });
-const STUDENT_KEY = `shirttail/records/1/student/${STUDENT_ID}`;
 const [FIRST_ITEM] = buildTemplate().items;
 
 async function createStore(seed) {
@@ -102,7 +108,7 @@ describe("a failed write", () => {
 describe.each(['{"formatVersion":1,"tab', "null", '{"formatVersion":1}'])("the corrupt partition %s", (corruptText) => {
   async function loadCorruptStore() {
     const { storage, reloadStore } = await createStore();
-    storage.values.set(STUDENT_KEY, corruptText);
+    storage.values.set(STUDENT_STORAGE_KEY, corruptText);
     return { storage, store: await reloadStore() };
   }
 
@@ -128,9 +134,9 @@ describe("a partition with a newer formatVersion", () => {
     ["a restore", (store) => store.replaceAll({})],
   ])("is not overwritten by %s", async (_description, writeRecords) => {
     const { storage, reloadStore } = await createStore();
-    storage.values.set(STUDENT_KEY, '{"formatVersion":2}');
+    storage.values.set(STUDENT_STORAGE_KEY, '{"formatVersion":2}');
     await expect(writeRecords(await reloadStore())).rejects.toMatchObject({ code: "storage/newer-format" });
-    expect(storage.values.get(STUDENT_KEY)).toBe('{"formatVersion":2}');
+    expect(storage.values.get(STUDENT_STORAGE_KEY)).toBe('{"formatVersion":2}');
   });
 });
 
@@ -145,7 +151,7 @@ describe("purging", () => {
 
   test("leaves no personal data in storage", async () => {
     const { storage } = await createPurgedStore();
-    expect(storage.values.get(STUDENT_KEY)).not.toMatch(/Maya|Okafor|Cessna/);
+    expect(storage.values.get(STUDENT_STORAGE_KEY)).not.toMatch(/Maya|Okafor|Cessna/);
   });
 
   test("removes the student from the recently deleted list", async () => {

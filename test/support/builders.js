@@ -1,12 +1,14 @@
 // Each builder returns a valid plain record. Children belong to the student of buildStudent() unless overridden.
 import { BUILT_IN_WORDINGS_BY_CODE } from "../../constants/wordings";
+import { toLocalInstant } from "../../domain/dates";
+import { pickWordingRules } from "../../domain/endorsements/wordings";
 import { calculateExpiryDate } from "../../domain/expiry";
 import { applyDefaults } from "../../domain/records/schema";
-import { WORDING_RULE_FIELDS } from "../../domain/records/schemas/endorsement";
 import { INSTRUCTOR_ID } from "../../domain/records/schemas/instructor";
 import { getItemProgressId } from "../../domain/records/schemas/itemProgress";
 
 export const STUDENT_ID = "student-1";
+export const STUDENT_STORAGE_KEY = `shirttail/records/1/student/${STUDENT_ID}`;
 export const TEMPLATE_ID = "template-1";
 
 let lastSequenceNumber = 0;
@@ -70,7 +72,7 @@ export function buildEndorsement({ code = "soloInitial", issuedAt = "2027-03-01"
     ...values,
   };
   return applyDefaults("endorsement", {
-    ...Object.fromEntries(Object.keys(WORDING_RULE_FIELDS).map((fieldName) => [fieldName, wording[fieldName]])),
+    ...pickWordingRules(wording),
     id: createTestId("endorsement"),
     studentId: STUDENT_ID,
     wordingId: wording.id,
@@ -93,6 +95,17 @@ export function buildDocument(overrides) {
 export function buildEvent(overrides) {
   const at = "2027-03-10T12:00:00.000Z";
   return applyDefaults("event", { id: createTestId("event"), studentId: STUDENT_ID, at, ...overrides });
+}
+
+/** Returns a pending Private Pilot checkride at noon on date. */
+export function buildCheckride(date, overrides) {
+  const at = toLocalInstant(date).toISOString();
+  return buildEvent({ type: "checkride", rating: "private", at, localDate: date, ...overrides });
+}
+
+/** Returns a passed Private Pilot knowledge test at noon on date. */
+export function buildKnowledgeTest(date, overrides) {
+  return buildCheckride(date, { type: "knowledgeTest", result: "pass", score: 88, ...overrides });
 }
 
 export function buildStudentRecords(overrides) {

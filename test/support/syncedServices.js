@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { deriveEncryptionKey } from "../../domain/sync/syncKey";
 import { decryptDocuments } from "../../services/sync/encryption";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
@@ -5,8 +6,6 @@ import { createFakeCloudServer } from "../fakes/createFakeCloudServer";
 import { createSeededDevice } from "./backupDevices";
 import { createTestServices } from "./createTestServices";
 import { syncDevices } from "./sync/devices";
-
-const DAY_MS = 24 * 60 * 60_000;
 
 // A device here is { adapters, services }, with every service and none of them started.
 
@@ -19,7 +18,7 @@ export function relaunchDevice({ adapters }) {
 }
 
 export function advanceDays(dayCount, ...devices) {
-  devices.forEach(({ adapters }) => adapters.clock.advanceTime(dayCount * DAY_MS));
+  devices.forEach(({ adapters }) => adapters.clock.advanceTime(dayCount * millisecondsInDay));
 }
 
 export function createEmptyDevice(server) {

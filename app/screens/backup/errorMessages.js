@@ -83,8 +83,4 @@ export const RESTORE_ERROR_MESSAGES = {
     title: "Update Shirttail first",
     message: "Some records were saved by a newer version of Shirttail, and this version cannot replace them.",
   },
-  "storage/partition-too-large": {
-    title: "A record in this backup is too large",
-    message: "It holds more text than this device can store. Your records were not changed.",
-  },
 };

@@ -7,7 +7,7 @@ import { STATUS_STYLES } from "../../../domain/status/statusLabels";
 import useFixNavigation from "./useFixNavigation";
 
 /** Names the student's most urgent expired or expiring item, with its renewal. Renders nothing when there is none. */
-export default function ExpiryBanner({ studentRecords, style }) {
+export default function ExpiryBanner({ studentRecords }) {
   const today = useToday();
   const { openFix, sheet } = useFixNavigation();
   const [item, ...otherItems] = useStudentSummary(studentRecords).expiryAlerts;
@@ -20,7 +20,6 @@ export default function ExpiryBanner({ studentRecords, style }) {
           {...STATUS_STYLES[item.status]}
           message={describeExpiryItem(item, today) + suffix}
           action={renewal && { label: renewal.label, onPress: () => openFix(item.student.id, renewal.fix) }}
-          style={style}
         />
       )}
       {sheet}

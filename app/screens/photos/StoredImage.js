@@ -5,16 +5,9 @@ import useImageUri from "../../../context/useImageUri";
 import PhotoPlaceholder, { MISSING_PHOTO } from "./PhotoPlaceholder";
 
 /** Shows the image imageId, or pickedUri, a photo not yet stored, at the size of style. label is its spoken name. */
-export default function StoredImage({
-  imageId,
-  pickedUri,
-  label = "Photo",
-  isThumbnail = true,
-  resizeMode = "cover",
-  style,
-}) {
+export default function StoredImage({ imageId, pickedUri, label, resizeMode = "cover", style }) {
   const { colors } = useTheme();
-  const storedUri = useImageUri(imageId, { isThumbnail });
+  const storedUri = useImageUri(imageId, { isThumbnail: true });
   const uri = pickedUri ?? storedUri;
   return (
     <View style={[styles.frame, style, !uri && { backgroundColor: colors.surfaceInset }]}>

@@ -1,14 +1,14 @@
-import { createListenerSet } from "../../../test/fakes/createListenerSet";
+import { createEmitter } from "../../../services/emitter";
 
-const listeners = createListenerSet();
+const emitter = createEmitter();
 let openPrompt = null;
 
 function setOpenPrompt(prompt) {
   openPrompt = prompt;
-  listeners.notifyListeners();
+  emitter.emit();
 }
 
-export const subscribeToPrompt = listeners.subscribe;
+export const subscribeToPrompt = emitter.subscribe;
 export const getOpenPrompt = () => openPrompt;
 
 /** Shows `Prompt` over the app, as system UI; resolves with the argument of its `onClose` prop. */

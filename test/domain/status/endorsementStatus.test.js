@@ -1,7 +1,12 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { getEndorsementStatuses } from "../../../domain/status/endorsementStatus";
-import { buildEndorsement, buildEvent, buildStudent, buildStudentRecords } from "../../support/builders";
-import { buildCheckride } from "../../support/testEventBuilders";
+import {
+  buildCheckride,
+  buildEndorsement,
+  buildEvent,
+  buildStudent,
+  buildStudentRecords,
+} from "../../support/builders";
 import { setTimeZone, TIME_ZONES } from "../../support/timeZones";
 
 function listStatuses(endorsements, today, overrides) {

@@ -1,7 +1,6 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { getKnowledgeTestStatuses } from "../../../domain/status/knowledgeTestStatus";
-import { buildStudentRecords } from "../../support/builders";
-import { buildCheckride, buildKnowledgeTest } from "../../support/testEventBuilders";
+import { buildCheckride, buildKnowledgeTest, buildStudentRecords } from "../../support/builders";
 import { setTimeZone, TIME_ZONES } from "../../support/timeZones";
 
 function listStatusNames(events, today = "2027-05-01") {

@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { millisecondsInDay } from "date-fns/constants";
 import { unzipSync } from "fflate";
 import JSZip from "jszip";
 import { startServices } from "../../../services/createServices";
@@ -11,8 +12,6 @@ import {
 } from "../../support/backupDevices";
 import { buildDocument } from "../../support/builders";
 import { createTestServices, seedStore } from "../../support/createTestServices";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 let device;
 let adapters;
@@ -156,7 +155,7 @@ describe("cache", () => {
 
   test("keeps only the latest archive", async () => {
     await backup.createBackup();
-    adapters.clock.advanceTime(DAY_MS);
+    adapters.clock.advanceTime(millisecondsInDay);
     await backup.createBackup();
     expect(adapters.files.listUris()).toEqual([adapters.share.sharedFiles[1].uri]);
   });
@@ -169,7 +168,7 @@ describe("cache", () => {
 
   test("removes an archive at the first launch after a day", async () => {
     await backup.createBackup();
-    adapters.clock.advanceTime(DAY_MS + 1);
+    adapters.clock.advanceTime(millisecondsInDay + 1);
     await launchServices();
     expect(adapters.files.listUris()).toEqual([]);
   });

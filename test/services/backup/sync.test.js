@@ -1,14 +1,6 @@
-import { createFakeAdapters } from "../../fakes/createFakeAdapters";
-import { createFakeCloudServer } from "../../fakes/createFakeCloudServer";
-import {
-  createArchiveBytes,
-  createSeededDevice,
-  pickArchiveBytes,
-  readDeviceData,
-  restoreArchiveBytes,
-} from "../../support/backupDevices";
+import { createArchiveBytes, pickArchiveBytes, readDeviceData, restoreArchiveBytes } from "../../support/backupDevices";
 import { STUDENT_ID } from "../../support/builders";
-import { createTestServices } from "../../support/createTestServices";
+import { createSyncedDevices, syncInOrder } from "../../support/syncedServices";
 
 let phone;
 let tablet;
@@ -16,13 +8,8 @@ let syncKey;
 let archiveBytes;
 
 beforeEach(async () => {
-  const server = createFakeCloudServer();
-  phone = await createSeededDevice({ adapters: createFakeAdapters({ cloud: server.createClient() }) });
-  tablet = await createTestServices({ adapters: createFakeAdapters({ cloud: server.createClient() }) });
-  await phone.services.sync.syncNow();
+  ({ phone, tablet } = await createSyncedDevices());
   ({ syncKey } = await phone.services.sync.getSyncKey());
-  await tablet.services.sync.joinWithKey(syncKey);
-  await tablet.services.sync.syncNow();
   archiveBytes = await createArchiveBytes(phone);
 });
 
@@ -35,11 +22,10 @@ test("a restore replaces an edit that this device had not pulled, on both device
   const expectedRecords = phone.services.store.getStudentRecords(STUDENT_ID);
   tablet.adapters.clock.advanceTime(60_000);
   await tablet.services.students.updateStudent(STUDENT_ID, { notes: "Edited after the backup" });
-  await tablet.services.sync.syncNow();
+  await syncInOrder(tablet);
 
   await restoreArchiveBytes(phone, archiveBytes);
-  await phone.services.sync.syncNow();
-  await tablet.services.sync.syncNow();
+  await syncInOrder(phone, tablet);
 
   expect(phone.services.store.getStudentRecords(STUDENT_ID)).toEqual(expectedRecords);
   expect(tablet.services.store.getStudentRecords(STUDENT_ID)).toEqual(expectedRecords);

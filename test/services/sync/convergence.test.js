@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { dequal } from "dequal";
 import * as fc from "fast-check";
 import { createFakeCloudServer } from "../../fakes/createFakeCloudServer";
@@ -11,7 +12,6 @@ import {
   syncDevices,
 } from "../../support/sync/devices";
 
-const DAY_MS = 24 * 60 * 60_000;
 const ALL_EDIT_TYPES = ["editField", "addEvent", "toggleItem", "delete", "undelete", "purge", "restore"];
 const RUN_OPTIONS = { seed: 1, numRuns: 150 };
 
@@ -106,7 +106,10 @@ function generateHistory(editTypes) {
     faultName: fc.constantFrom(...Object.keys(FAULT_INJECTORS)),
   });
   return fc.record({
-    clockSkewsMs: fc.array(fc.integer({ min: -DAY_MS, max: DAY_MS }), { minLength: 3, maxLength: 3 }),
+    clockSkewsMs: fc.array(fc.integer({ min: -millisecondsInDay, max: millisecondsInDay }), {
+      minLength: 3,
+      maxLength: 3,
+    }),
     steps: fc.array(step, { maxLength: 80, size: "max" }),
   });
 }

@@ -1,8 +1,7 @@
 /* eslint-disable jest/no-export -- The suite runs twice: on the fake cloud and on the emulators. */
+import { millisecondsInDay } from "date-fns/constants";
 import { buildEndorsement, buildEvent, STUDENT_ID } from "../builders";
 import { createDevicePair, syncDevices } from "./devices";
-
-const DAY_MS = 24 * 60 * 60_000;
 
 /** Defines the tests of concurrent edits, which every cloud server must pass. */
 export function describeMergeScenarios(server) {
@@ -22,7 +21,7 @@ export function describeMergeScenarios(server) {
 
     test("an old edit uploaded after a week offline arrives", async () => {
       await tablet.updateStudent({ notes: "Written a week ago" });
-      [phone, tablet].forEach((device) => device.adapters.clock.advanceTime(7 * DAY_MS));
+      [phone, tablet].forEach((device) => device.adapters.clock.advanceTime(7 * millisecondsInDay));
       await phone.updateStudent({ phone: "555-0100" });
       await syncDevices(phone, tablet, phone);
 
@@ -30,7 +29,7 @@ export function describeMergeScenarios(server) {
     });
 
     test("an edit beats one that it has seen from a clock that is a day ahead", async () => {
-      phone.adapters.clock.advanceTime(DAY_MS);
+      phone.adapters.clock.advanceTime(millisecondsInDay);
       await phone.updateStudent({ notes: "First" });
       await syncDevices(phone, tablet);
       await tablet.updateStudent({ notes: "Correction" });
@@ -98,7 +97,7 @@ export function describeMergeScenarios(server) {
     test("a purged student stays purged after a stale edit", async () => {
       await phone.deleteStudent();
       await phone.purgeStudent();
-      tablet.adapters.clock.advanceTime(31 * DAY_MS);
+      tablet.adapters.clock.advanceTime(31 * millisecondsInDay);
       await tablet.updateStudent({ notes: "Stale edit" });
       await syncDevices(phone, tablet, phone);
 
@@ -120,7 +119,7 @@ export function describeMergeScenarios(server) {
       await phone.deleteStudent();
       await syncDevices(phone, tablet);
       await phone.store.replaceAll(backupTables);
-      tablet.adapters.clock.advanceTime(31 * DAY_MS);
+      tablet.adapters.clock.advanceTime(31 * millisecondsInDay);
       await tablet.purgeStudent();
       await syncDevices(phone, tablet, phone);
 
@@ -135,7 +134,7 @@ export function describeMergeScenarios(server) {
       await phone.deleteStudent();
       await syncDevices(phone, tablet);
       await phone.undeleteStudent();
-      tablet.adapters.clock.advanceTime(31 * DAY_MS);
+      tablet.adapters.clock.advanceTime(31 * millisecondsInDay);
       await tablet.purgeStudent();
       await syncDevices(tablet, phone, tablet);
 
