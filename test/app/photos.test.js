@@ -82,14 +82,14 @@ describe("after Android killed the app while the camera was open", () => {
   });
 
   test("sets a profile photo", async () => {
-    const { store } = await launchWithPendingPhoto({ kind: "studentPhoto", studentId: STUDENT_ID });
+    const { media, store } = await launchWithPendingPhoto({ kind: "studentPhoto", studentId: STUDENT_ID });
     await pressButton("Use as profile photo");
-    expect(store.getStudentRecords(STUDENT_ID).student.photoId).not.toBeNull();
+    expect(await media.listStoredImageIds()).toEqual([store.getStudentRecords(STUDENT_ID).student.photoId]);
   });
 
   test("sets the signature", async () => {
-    const { store } = await launchWithPendingPhoto({ kind: "signature" });
+    const { media, store } = await launchWithPendingPhoto({ kind: "signature" });
     await pressButton("Use as my signature");
-    expect(store.getInstructor().signatureImageId).not.toBeNull();
+    expect(await media.listStoredImageIds()).toEqual([store.getInstructor().signatureImageId]);
   });
 });

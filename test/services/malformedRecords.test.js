@@ -81,7 +81,7 @@ describe("a partition with a newer formatVersion", () => {
   test("does not block the sync of other students", async () => {
     const { id } = await phone.services.students.addStudent({ firstName: "Tom" });
     await syncInOrder(phone, tablet);
-    expect(tablet.services.store.getStudentRecords(id)).not.toBeNull();
+    expect(tablet.services.store.getStudentRecords(id).student.firstName).toBe("Tom");
   });
 
   test("receives its skipped records after an app update", async () => {

@@ -29,7 +29,7 @@ test("counts the TSA period from the last training", () => {
 
 test("ends the requirement on the day after endDate", () => {
   const studentRecords = buildStudentRecords({ endorsements: [SOLO] });
-  expect(findRetentionRequirement(studentRecords, "2030-03-01")).not.toBeNull();
+  expect(findRetentionRequirement(studentRecords, "2030-03-01")).toMatchObject({ endDate: "2030-03-01" });
   expect(findRetentionRequirement(studentRecords, "2030-03-02")).toBeNull();
 });
 

@@ -83,7 +83,7 @@ async function restoreUntilStorageFails(device, failingLabel) {
   return status === "fulfilled" ? "new" : "old";
 }
 
-async function relaunchDevice({ adapters }) {
+async function relaunchAndCleanUp({ adapters }) {
   jest.restoreAllMocks();
   const device = await createTestServices({ adapters });
   await device.services.media.removeUnreferencedImages();
@@ -109,21 +109,21 @@ describe.each(RESTORE_WRITES)("interruption at %s", (label, dataName) => {
   test(`a kill leaves all of the ${dataName} data`, async () => {
     const device = await createDeviceWithOldData();
     await restoreUntilKilled(device, label);
-    expect(readDeviceData(await relaunchDevice(device))).toEqual(expectedData[dataName]);
+    expect(readDeviceData(await relaunchAndCleanUp(device))).toEqual(expectedData[dataName]);
   });
 
   test(`full storage leaves, and reports, all of the ${dataName} data`, async () => {
     const device = await createDeviceWithOldData();
     expect(await restoreUntilStorageFails(device, label)).toBe(dataName);
-    expect(readDeviceData(await relaunchDevice(device))).toEqual(expectedData[dataName]);
+    expect(readDeviceData(await relaunchAndCleanUp(device))).toEqual(expectedData[dataName]);
   });
 
   test("a second restore after a kill completes", async () => {
     const killedDevice = await createDeviceWithOldData();
     await restoreUntilKilled(killedDevice, label);
-    const device = await relaunchDevice(killedDevice);
+    const device = await relaunchAndCleanUp(killedDevice);
     await restoreArchiveBytes(device, archiveBytes);
-    expect(readDeviceData(await relaunchDevice(device))).toEqual(expectedData.new);
+    expect(readDeviceData(await relaunchAndCleanUp(device))).toEqual(expectedData.new);
   });
 });
 
@@ -136,7 +136,7 @@ test("a storageGeneration write that rejects but takes effect leaves all of the 
     if (key === "shirttail/storageGeneration") throw new Error("ENOSPC");
   });
   await expect(restoreArchiveBytes(device, archiveBytes)).rejects.toMatchObject({ code: "storage/write-failed" });
-  expect(readDeviceData(await relaunchDevice(device))).toEqual(expectedData.old);
+  expect(readDeviceData(await relaunchAndCleanUp(device))).toEqual(expectedData.old);
 });
 
 test.each(["checking", "importing", "syncing"])("cancelling while %s leaves only the old data", async (phase) => {
