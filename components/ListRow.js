@@ -36,7 +36,7 @@ export default function ListRow({
           styles.body,
           !isControlBelow && styles.fill,
           control && styles.bodyBeforeControl,
-          onShowOptions && styles.bodyBeforeMenu,
+          onShowOptions && !control && styles.bodyBeforeMenu,
         ]}
       >
         {leading}
@@ -56,18 +56,24 @@ export default function ListRow({
         </View>
         {hasChevron && <Icon name="chevron-forward" />}
       </Body>
-      {control && (
-        <View style={isControlBelow ? styles.controlBelow : !onShowOptions && styles.control}>{control}</View>
-      )}
-      {onShowOptions && (
-        <IconButton
-          icon="ellipsis-horizontal"
-          size={18}
-          color="inputBorder"
-          label={optionsLabel}
-          onPress={onShowOptions}
-        />
-      )}
+      <View
+        style={[
+          styles.row,
+          isControlBelow && styles.buttonsBelow,
+          control && !onShowOptions && styles.buttonsWithoutMenu,
+        ]}
+      >
+        {control}
+        {onShowOptions && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            size={18}
+            color="inputBorder"
+            label={optionsLabel}
+            onPress={onShowOptions}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -97,6 +103,6 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   stackedText: { flexBasis: "100%" },
   trailing: { maxWidth: "100%" },
-  control: { marginRight: SPACING.lg },
-  controlBelow: { alignItems: "flex-start", marginHorizontal: SPACING.lg, marginTop: -SPACING.sm },
+  buttonsBelow: { justifyContent: "space-between", marginLeft: SPACING.lg, marginTop: -SPACING.sm },
+  buttonsWithoutMenu: { marginRight: SPACING.lg },
 });

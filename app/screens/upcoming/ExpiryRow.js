@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText";
+import LinkButton from "../../../components/LinkButton";
 import ListRow from "../../../components/ListRow";
 import StatusChip from "../../../components/StatusChip";
-import Touchable from "../../../components/Touchable";
-import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { SPACING } from "../../../constants/theme";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { formatShortDate } from "../../../domain/dates";
@@ -20,14 +19,12 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
   const { sourceType, record, student, futureRenewal } = item;
   const navigation = useNavigation();
   const { showMenu } = useFeedback();
-  const { isStacked } = useResponsiveLayout();
   const renewal = getRenewal(sourceType, record, item);
   const title = student ? getDisplayName(student) : getItemTitle(item);
   const endText = `${item.status === "expired" ? "Ended" : "Ends"} ${formatShortDate(item.expiresAt, today)}`;
   const subtitle = student ? getItemTitle(item) : endText;
   const note = futureRenewal && `Renewal starts ${formatShortDate(futureRenewal.issuedAt, today)}`;
   const dayCountText = formatDaysLeft(item.daysLeft);
-  const chip = <StatusChip {...STATUS_STYLES[item.status]} label={dayCountText} />;
 
   const openRenewal = () => openFix(student?.id, renewal.fix);
   const openStudent = () =>
@@ -39,19 +36,13 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
       title={title}
       subtitle={subtitle}
       leading={<RowAvatar student={student} />}
-      trailing={renewal ? null : chip}
       control={
         renewal && (
-          <Touchable
+          <LinkButton
+            label={renewal.label}
             aria-label={`${dayCountText}. ${renewal.label}: ${title}, ${subtitle}`}
             onPress={openRenewal}
-            style={isStacked ? styles.stackedRenewButton : styles.renewButton}
-          >
-            <View>{chip}</View>
-            <AppText variant="detail" weight="medium" color="primary">
-              {renewal.label}
-            </AppText>
-          </Touchable>
+          />
         )
       }
       optionsLabel={`Options for ${title}, ${subtitle}`}
@@ -64,19 +55,13 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
           {note}
         </AppText>
       )}
+      <View style={styles.chip}>
+        <StatusChip {...STATUS_STYLES[item.status]} label={dayCountText} />
+      </View>
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  renewButton: { alignItems: "flex-end", justifyContent: "center", gap: SPACING.xs, paddingVertical: 10 },
-  stackedRenewButton: {
-    alignSelf: "stretch",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
+  chip: { marginTop: SPACING.xs },
 });
