@@ -25,6 +25,11 @@
       textarea {
         outline: none;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, a list measures its rows as 0 and mounts them all. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { memo, useCallback, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { createAnimatedComponent, useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -20,7 +20,7 @@ const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
 
 /** The virtualized checklist. It opens with only the category of the next item expanded. template may be null. */
-export default function ChecklistList({ studentRecords, template, onEditItem }) {
+function ChecklistList({ studentRecords, template, onEditItem }) {
   const listRef = useRef(null);
   const insets = useSafeAreaInsets();
   const isReducedMotion = useReducedMotion();
@@ -92,3 +92,5 @@ export default function ChecklistList({ studentRecords, template, onEditItem }) 
     />
   );
 }
+
+export default memo(ChecklistList);

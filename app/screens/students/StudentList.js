@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useMemo, useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ChipGroup from "../../../components/ChipGroup";
@@ -29,7 +29,7 @@ function groupByFilter(summaries) {
   };
 }
 
-export default function StudentList({ summaries }) {
+function StudentList({ summaries }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const today = useToday();
@@ -85,6 +85,8 @@ export default function StudentList({ summaries }) {
     />
   );
 }
+
+export default memo(StudentList);
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md, marginTop: -32, paddingBottom: SPACING.md },
