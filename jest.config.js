@@ -52,6 +52,7 @@ module.exports = {
       displayName: "browser",
       testMatch: ["<rootDir>/test/browser/**/*.test.js"],
       globalSetup: "<rootDir>/test/browser/support/buildPreview.js",
+      transform: { "\\.js$": "<rootDir>/test/browser/support/esbuildTransformer.js" },
     },
   ],
 };
