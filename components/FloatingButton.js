@@ -9,13 +9,13 @@ const BUTTON_SIZE = 60;
 /** The bottom padding, above the safe area, that lets a list's last row scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACING.lg;
 
-export default function FloatingButton({ icon = "add", label, onPress }) {
+export default function FloatingButton({ label, onPress }) {
   const { colors } = useTheme();
   const bottom = useSafeAreaInsets().bottom + SPACING.lg;
   useSnackbarClearance(bottom + BUTTON_SIZE);
   return (
     <IconButton
-      icon={icon}
+      icon="add"
       label={label}
       size={30}
       color="onPrimary"

@@ -8,7 +8,7 @@ import { findRetestDeadline, findUnscheduledRetest } from "./retestDeadline";
 import { findNeededStageCheck, getCurrentStage } from "./stageGates";
 import { isAlert } from "./status/dateStatus";
 import { listExpiryItems } from "./status/expiryItems";
-import { getItemName, getItemVerb } from "./status/itemLabels";
+import { getExpiryItemName, getExpiryItemVerb } from "./status/itemLabels";
 import { STATUS_STYLES } from "./status/statusLabels";
 import { formatCount } from "./text";
 
@@ -75,9 +75,11 @@ function createExpiryBadge(expiryAlerts, status, today) {
   const items = expiryAlerts.filter((item) => item.status === status);
   if (items.length === 0) return null;
   const [item] = items;
-  const name = getItemName(item);
+  const name = getExpiryItemName(item);
   const isNamed = items.length === 1 && name.length <= MAX_BADGE_NAME_LENGTH;
-  const label = isNamed ? `${name} ${getItemVerb(item)} ${describeEnd(item, today)}` : `${items.length} ${status}`;
+  const label = isNamed
+    ? `${name} ${getExpiryItemVerb(item)} ${describeEnd(item, today)}`
+    : `${items.length} ${status}`;
   return { ...STATUS_STYLES[status], label };
 }
 

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ContentColumn from "../../components/ContentColumn";
+import { NO_SCROLL_ANCHORING } from "../../components/scrollAnchoring";
 import SkyHeader from "../../components/SkyHeader";
 import { UPCOMING_EVENT_WINDOW_DAYS } from "../../constants/limits";
 import { SPACING } from "../../constants/theme";
@@ -14,9 +15,6 @@ import useReminderProblem from "../screens/reminders/useReminderProblem";
 import UpcomingEmptyView from "../screens/upcoming/UpcomingEmptyView";
 import UpcomingListItem from "../screens/upcoming/UpcomingListItem";
 import { listUpcomingItems } from "../screens/upcoming/upcomingSections";
-
-/** Anchoring the visible rows would put a newly expired item above the viewport. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 function UpcomingHeader() {
   const reminderProblem = useReminderProblem();

@@ -27,3 +27,10 @@ export async function chooseDate(page, date) {
   await page.getByLabel("Type a date").fill(date);
   await pressButton(page, "Done");
 }
+
+/** Combines `steps`, each a function of the page, into one. */
+export function combineSteps(...steps) {
+  return async (page) => {
+    for (const runStep of steps) await runStep(page);
+  };
+}

@@ -6,7 +6,7 @@ import { formatCount, joinDetails } from "../text";
 import { previewReassignment } from "./reassignment";
 
 /** Example: "PA.V.A • May 11". progress is undefined for an untouched item. */
-export function describeItem(reference, progress, today) {
+export function describeChecklistItem(reference, progress, today) {
   return joinDetails(
     reference,
     progress?.complete && progress.completedAt && formatShortDate(progress.completedAt, today),

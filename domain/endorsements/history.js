@@ -4,6 +4,10 @@ export function findEndorsement(studentRecords, id) {
   return studentRecords.endorsements.find((endorsement) => endorsement.id === id);
 }
 
+export function isOwnAndNotVoid({ signer, voidedAt }) {
+  return !signer.isOtherInstructor && !voidedAt;
+}
+
 /** Returns the endorsements that are not void, newest first. */
 function listRecentEndorsements(endorsements) {
   return endorsements

@@ -37,7 +37,7 @@ export function findRegulatoryValidity(wording) {
 }
 
 /** wording is the one to edit or duplicate, or null for a new one. */
-export function createWordingFormValues(wording) {
+export function toWordingFormValues(wording) {
   const segments = renderSegments(wording?.body ?? "", {});
   return {
     title: wording?.title ?? "",
@@ -48,7 +48,7 @@ export function createWordingFormValues(wording) {
 }
 
 /** A copy of a built-in can have a shorter period than its regulation, but no longer one and no other kind. */
-export function createWordingSchema(wording) {
+export function createWordingFormSchema(wording) {
   const regulatoryValidity = findRegulatoryValidity(wording);
   const kinds = regulatoryValidity ? [regulatoryValidity.kind] : Object.keys(VALIDITY_KIND_LABELS);
   return object({
@@ -84,8 +84,8 @@ function createValidity({ validityKind: kind, periodCount: periodCountText }, wo
  * Returns the fields of the own wording with id. Throws a yup ValidationError for invalid formValues.
  * A copy of a built-in keeps its code, group and scope. Any other wording is its own group, scoped by make and model.
  */
-export function createWordingFields(id, formValues, baseWording) {
-  const validValues = createWordingSchema(baseWording).validateSync(formValues);
+export function toWordingFields(id, formValues, baseWording) {
+  const validValues = createWordingFormSchema(baseWording).validateSync(formValues);
   const body = parseBody(validValues.body);
   const builtInWording = BUILT_IN_WORDINGS_BY_CODE[baseWording?.code];
   const scopeFields = listPlaceholderNames(body).filter((name) => name === "makeModel");

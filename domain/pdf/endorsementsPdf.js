@@ -1,4 +1,5 @@
 import { formatDate, formatLogbookDate, toLocalDate } from "../dates";
+import { isOwnAndNotVoid } from "../endorsements/history";
 import { splitIssuedText } from "../endorsements/issuedText";
 import { formatReference } from "../endorsements/labels";
 import { formatCertificate } from "../signer";
@@ -14,10 +15,6 @@ const MAX_HALF_WIDTH_LINE_COUNT = 16;
 
 function estimateLineCount(text) {
   return text.split("\n").reduce((count, line) => count + 1 + Math.floor(line.length / HALF_WIDTH_LINE_LENGTH), 0);
-}
-
-function isOwnAndNotVoid({ signer, voidedAt }) {
-  return !signer.isOtherInstructor && !voidedAt;
 }
 
 /** Returns null for a void endorsement and for one that another instructor signed. */

@@ -18,7 +18,7 @@ const DOCUMENT_NAMES = {
 };
 
 /** Examples: "Solo", "Medical". */
-export function getItemName({ sourceType, record }) {
+export function getExpiryItemName({ sourceType, record }) {
   switch (sourceType) {
     case "endorsement":
       return GROUP_NAMES[record.supersessionGroup] ?? record.title;
@@ -40,11 +40,11 @@ function getItemQualifier({ sourceType, record }) {
 }
 
 /** Example: "Solo • Cessna 172S". */
-export function getItemTitle(item) {
-  return joinDetails(getItemName(item), getItemQualifier(item));
+export function getExpiryItemTitle(item) {
+  return joinDetails(getExpiryItemName(item), getItemQualifier(item));
 }
 
-export function getItemVerb({ record, status }) {
+export function getExpiryItemVerb({ record, status }) {
   if (status === "expired") return "expired";
   return record.supersessionGroup === PROFICIENCY_CHECK_GROUP ? "may end" : "ends";
 }
@@ -53,5 +53,5 @@ export function getItemVerb({ record, status }) {
 export function describeExpiryItem(item, today) {
   const qualifier = getItemQualifier(item);
   const suffix = item.record.supersessionGroup === SOLO_GROUP ? ` in ${qualifier}` : ` (${qualifier})`;
-  return `${getItemName(item)}${qualifier ? suffix : ""} ${getItemVerb(item)} ${formatShortDate(item.expiresAt, today)}`;
+  return `${getExpiryItemName(item)}${qualifier ? suffix : ""} ${getExpiryItemVerb(item)} ${formatShortDate(item.expiresAt, today)}`;
 }

@@ -1,5 +1,5 @@
 import { BUILT_IN_WORDINGS, BUILT_IN_WORDINGS_BY_CODE } from "../../constants/wordings";
-import { createWordingFormValues } from "../../domain/endorsements/wordingForm";
+import { toWordingFormValues } from "../../domain/endorsements/wordingForm";
 import { pickWordingRules } from "../../domain/endorsements/wordings";
 import { buildInstructor, buildStudent, STUDENT_ID } from "../support/builders";
 import { createTestServices } from "../support/createTestServices";
@@ -18,12 +18,12 @@ beforeEach(async () => {
   ({ services } = await createTestServices({ seed: { instructor: buildInstructor(), students: [buildStudent()] } }));
 });
 
-function createWording(changes) {
-  return services.wordings.createWording({ ...FORM_VALUES, ...changes });
+function addWording(changes) {
+  return services.wordings.addWording({ ...FORM_VALUES, ...changes });
 }
 
 function duplicateWording(wording, changes) {
-  return services.wordings.createWording({ ...createWordingFormValues(wording), ...changes }, wording);
+  return services.wordings.addWording({ ...toWordingFormValues(wording), ...changes }, wording);
 }
 
 async function issueWording({ id }, values) {
@@ -34,7 +34,7 @@ async function issueWording({ id }, values) {
 
 describe("a new wording", () => {
   test("is its own group, scoped by make and model", async () => {
-    const wording = await createWording();
+    const wording = await addWording();
     expect(wording).toMatchObject({ supersessionGroup: wording.id, scopeFields: ["makeModel"] });
   });
 
@@ -43,20 +43,20 @@ describe("a new wording", () => {
     ["calendarMonths", "6", "2027-09-30"],
     ["none", "30", null],
   ])("with validity %s %j is valid through %s", async (validityKind, periodCount, expectedDate) => {
-    const endorsement = await issueWording(await createWording({ validityKind, periodCount }));
+    const endorsement = await issueWording(await addWording({ validityKind, periodCount }));
     expect(endorsement.expiresAt).toBe(expectedDate);
   });
 
   test.each(["{Student name}", "{studentName}", "{ student_name }", "{{STUDENT NAME}}"])(
     "reads %j as the student's name",
     async (body) => {
-      expect((await createWording({ body })).body).toBe("{studentName}");
+      expect((await addWording({ body })).body).toBe("{studentName}");
     },
   );
 
   test("fills placeholders from the profile", async () => {
     const body = "{Instructor name}, {Instructor certificate number}, {Instructor RE or Exp. date}, on {Issue date}";
-    const endorsement = await issueWording(await createWording({ body }));
+    const endorsement = await issueWording(await addWording({ body }));
     expect(endorsement.text).toBe("Jordan Reyes, 1234567CFI, Aug 31, 2028, on Mar 1, 2027");
   });
 
@@ -67,7 +67,7 @@ describe("a new wording", () => {
     [{ periodCount: "1.5" }, "Enter a whole number"],
     [{ periodCount: "" }, "Enter a whole number"],
   ])("is refused for %j", async (changes, expectedMessage) => {
-    await expect(createWording(changes)).rejects.toThrow(expectedMessage);
+    await expect(addWording(changes)).rejects.toThrow(expectedMessage);
   });
 });
 
@@ -94,24 +94,24 @@ describe("a duplicate", () => {
   );
 
   test("of an own wording is a new group", async () => {
-    const duplicate = await duplicateWording(await createWording());
+    const duplicate = await duplicateWording(await addWording());
     expect(duplicate.supersessionGroup).toBe(duplicate.id);
   });
 });
 
 test("updateWording keeps the values that it is not given", async () => {
-  const wording = await createWording();
+  const wording = await addWording();
   await services.wordings.updateWording(wording.id, { title: "Rental checkout" });
   expect(services.store.listOwnWordings()).toEqual([{ ...wording, title: "Rental checkout" }]);
 });
 
 test("deleteWording removes the wording", async () => {
-  await services.wordings.deleteWording((await createWording()).id);
+  await services.wordings.deleteWording((await addWording()).id);
   expect(services.store.listOwnWordings()).toEqual([]);
 });
 
 test("an issued endorsement does not change with its wording", async () => {
-  const wording = await createWording();
+  const wording = await addWording();
   const endorsement = await issueWording(wording);
   await services.wordings.updateWording(wording.id, { body: "Rewritten.", periodCount: "365" });
   await services.wordings.deleteWording(wording.id);

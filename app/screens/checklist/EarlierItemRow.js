@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../../constants/theme";
 import useToday from "../../../context/useToday";
-import { describeItem } from "../../../domain/checklist/descriptions";
+import { describeChecklistItem } from "../../../domain/checklist/descriptions";
 import { joinDetails } from "../../../domain/text";
 import ItemSummary from "./ItemSummary";
 
@@ -9,7 +9,7 @@ import ItemSummary from "./ItemSummary";
 export default function EarlierItemRow({ progress }) {
   const today = useToday();
   const detail = joinDetails(
-    describeItem(progress.referenceSnapshot, progress, today),
+    describeChecklistItem(progress.referenceSnapshot, progress, today),
     !progress.complete && "Not completed",
   );
   return (

@@ -5,7 +5,7 @@ import Touchable from "../../../components/Touchable";
 import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { SPACING } from "../../../constants/theme";
 import useToday from "../../../context/useToday";
-import { describeGate, describeItem } from "../../../domain/checklist/descriptions";
+import { describeChecklistItem, describeGate } from "../../../domain/checklist/descriptions";
 import ItemSummary from "./ItemSummary";
 
 /** progress is undefined for an untouched item, and gateStatus for an item that is not a gate. */
@@ -13,7 +13,9 @@ export default function ItemRow({ item, progress, gateStatus, isNext, onSetCompl
   const today = useToday();
   const { isStacked } = useResponsiveLayout();
   const { complete: isComplete = false, note } = progress ?? {};
-  const detail = gateStatus ? describeGate(gateStatus, progress, today) : describeItem(item.reference, progress, today);
+  const detail = gateStatus
+    ? describeGate(gateStatus, progress, today)
+    : describeChecklistItem(item.reference, progress, today);
   // A gate without a pass already says that it is due, and its button leaves no room for "Next up".
   const isAwaitingPass = gateStatus?.passEvent === null;
   const gateLabel = gateStatus?.latestEvent?.result === "pending" ? "Open" : "Schedule";

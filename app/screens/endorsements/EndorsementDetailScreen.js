@@ -4,7 +4,7 @@ import Button from "../../../components/Button";
 import PageScrollView from "../../../components/PageScrollView";
 import Screen from "../../../components/Screen";
 import { useStudentRecords } from "../../../context/useRecords";
-import { findEndorsement } from "../../../domain/endorsements/history";
+import { findEndorsement, isOwnAndNotVoid } from "../../../domain/endorsements/history";
 import DeletedRecordScreen from "../../common/DeletedRecordScreen";
 import SignedCopies from "../photos/SignedCopies";
 import IssuedCard from "./IssuedCard";
@@ -54,7 +54,7 @@ export default function EndorsementDetailScreen({ route }) {
   if (endorsements.length === 0) return <DeletedRecordScreen recordName="endorsement" />;
 
   const isBundle = endorsements.length > 1;
-  const needsLogbookSignature = endorsements.some(({ voidedAt, signer }) => !voidedAt && !signer.isOtherInstructor);
+  const needsLogbookSignature = endorsements.some(isOwnAndNotVoid);
 
   return (
     <Screen title={isBundle ? `${endorsements.length} Endorsements` : "Endorsement"}>

@@ -10,6 +10,7 @@ import ContentColumn from "../../../components/ContentColumn";
 import MessageView from "../../../components/MessageView";
 import PageScrollView from "../../../components/PageScrollView";
 import Screen from "../../../components/Screen";
+import { NO_SCROLL_ANCHORING } from "../../../components/scrollAnchoring";
 import { SPACING } from "../../../constants/theme";
 import { useServices } from "../../../context/ServicesContext";
 import useAction from "../../../context/useAction";
@@ -30,8 +31,6 @@ const EMPTY_VIEWS = {
     message: "Each knowledge test and checkride you sign for is listed here with its result.",
   },
 };
-/** Switching lists must not scroll to follow a row. */
-const SCROLL_ANCHORING = { disabled: true };
 
 export default function InstructorRecordScreen() {
   const { pdf } = useServices();
@@ -63,7 +62,7 @@ export default function InstructorRecordScreen() {
       <FlashList
         data={entries}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <ContentColumn style={styles.header}>

@@ -20,7 +20,6 @@ export default function useTemplateActions({ template, studentCount, initialDraf
       title: `Delete ${initialDraft.name}?`,
       message: describeDeletion(studentCount),
       confirmLabel: "Delete template",
-      isDestructive: true,
     },
     onDelete: () => templates.deleteTemplate(template.id),
     successMessage: "Template deleted",

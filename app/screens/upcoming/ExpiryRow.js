@@ -7,7 +7,7 @@ import StatusChip from "../../../components/StatusChip";
 import { SPACING } from "../../../constants/theme";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { formatShortDate } from "../../../domain/dates";
-import { getItemTitle } from "../../../domain/status/itemLabels";
+import { getExpiryItemTitle } from "../../../domain/status/itemLabels";
 import { getRenewal } from "../../../domain/status/renewal";
 import { formatDaysLeft, STATUS_STYLES } from "../../../domain/status/statusLabels";
 import { getDisplayName } from "../../../domain/studentName";
@@ -20,9 +20,9 @@ export default function ExpiryRow({ entry: item, today, listOptions, openFix }) 
   const navigation = useNavigation();
   const { showMenu } = useFeedback();
   const renewal = getRenewal(sourceType, record, item);
-  const title = student ? getDisplayName(student) : getItemTitle(item);
+  const title = student ? getDisplayName(student) : getExpiryItemTitle(item);
   const endText = `${item.status === "expired" ? "Ended" : "Ends"} ${formatShortDate(item.expiresAt, today)}`;
-  const subtitle = student ? getItemTitle(item) : endText;
+  const subtitle = student ? getExpiryItemTitle(item) : endText;
   const note = futureRenewal && `Renewal starts ${formatShortDate(futureRenewal.issuedAt, today)}`;
   const dayCountText = formatDaysLeft(item.daysLeft);
 

@@ -10,6 +10,7 @@ import ChipGroup from "../../../components/ChipGroup";
 import ContentColumn from "../../../components/ContentColumn";
 import ListRow from "../../../components/ListRow";
 import MessageView from "../../../components/MessageView";
+import { NO_SCROLL_ANCHORING } from "../../../components/scrollAnchoring";
 import SearchField from "../../../components/SearchField";
 import useAnnouncement from "../../../components/useAnnouncement";
 import { SPACING } from "../../../constants/theme";
@@ -23,7 +24,6 @@ import { formatCount } from "../../../domain/text";
 const OWN_CATEGORY = { value: "own", label: "Mine" };
 /** "Mine" is the last chip that a phone shows without scrolling. */
 const CATEGORIES_WITH_OWN = [...WORDING_CATEGORIES.slice(0, 3), OWN_CATEGORY, ...WORDING_CATEGORIES.slice(3)];
-const SCROLL_ANCHORING = { disabled: true };
 
 const WordingRow = memo(function WordingRow({ wording, isFirst, isLast, onSelect }) {
   return (
@@ -96,7 +96,7 @@ export default function WordingBrowser({ hasOwnWordings = false, onSelect, child
         )}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         ListHeaderComponent={
           <ContentColumn style={styles.header}>

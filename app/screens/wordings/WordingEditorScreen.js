@@ -14,10 +14,10 @@ import useForm from "../../../context/useForm";
 import { useOwnWordings } from "../../../context/useRecords";
 import { renderSegments } from "../../../domain/endorsements/text";
 import {
-  createWordingFormValues,
-  createWordingSchema,
+  createWordingFormSchema,
   findRegulatoryValidity,
   parseBody,
+  toWordingFormValues,
 } from "../../../domain/endorsements/wordingForm";
 import { findWording } from "../../../domain/endorsements/wordings";
 import { pickChangedValues } from "../../../domain/forms";
@@ -36,8 +36,8 @@ export default function WordingEditorScreen({ navigation, route }) {
   const ownWordings = useOwnWordings();
   const bodyRef = useRef(null);
   const [baseWording] = useState(() => findWording(wordingId ?? sourceWordingId, ownWordings));
-  const [validationSchema] = useState(() => createWordingSchema(baseWording));
-  const baseValues = createWordingFormValues(baseWording);
+  const [validationSchema] = useState(() => createWordingFormSchema(baseWording));
+  const baseValues = toWordingFormValues(baseWording);
   const isDeleted = Boolean(wordingId) && !findWording(wordingId, ownWordings);
 
   const form = useForm({
@@ -49,7 +49,7 @@ export default function WordingEditorScreen({ navigation, route }) {
 
   async function saveWording(values, initialValues) {
     if (wordingId) await wordings.updateWording(wordingId, pickChangedValues(initialValues, values));
-    else await wordings.createWording(values, baseWording);
+    else await wordings.addWording(values, baseWording);
     allowLeaving();
     navigation.goBack();
     showSnackbar({ message: "Wording saved" });

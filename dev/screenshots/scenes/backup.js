@@ -1,5 +1,5 @@
 import { chooseBackupFile, downloadBackup, openBackupScreen } from "../../../test/browser/support/backupSteps";
-import { pressButton } from "../steps";
+import { combineSteps, pressButton } from "../steps";
 
 const ARCHIVE_PATH = "test/fixtures/formatVersion1/backup.zip";
 
@@ -19,19 +19,13 @@ function stallImageReads(page) {
 const createPressStep = (name) => (page) => pressButton(page, name);
 const createFileStep = (filePath) => (page) => chooseBackupFile(page, filePath);
 
-function runSteps(...steps) {
-  return async (page) => {
-    for (const runStep of steps) await runStep(page);
-  };
-}
-
 export default [
   { name: "first-use", options: { sampleData: false }, run: openBackupScreen },
   { name: "needed", run: openBackupScreen },
-  { name: "working", run: runSteps(openBackupScreen, stallImageReads, createPressStep("Back up now")) },
-  { name: "saved", options: { sampleData: false }, run: runSteps(openBackupScreen, downloadBackup) },
-  { name: "absent-photos", run: runSteps(removeAllImages, openBackupScreen) },
-  { name: "saved-without-photos", run: runSteps(removeAllImages, openBackupScreen, downloadBackup) },
+  { name: "working", run: combineSteps(openBackupScreen, stallImageReads, createPressStep("Back up now")) },
+  { name: "saved", options: { sampleData: false }, run: combineSteps(openBackupScreen, downloadBackup) },
+  { name: "absent-photos", run: combineSteps(removeAllImages, openBackupScreen) },
+  { name: "saved-without-photos", run: combineSteps(removeAllImages, openBackupScreen, downloadBackup) },
   {
     name: "review",
     async run(page) {
@@ -45,7 +39,7 @@ export default [
   },
   {
     name: "confirmation",
-    run: runSteps(openBackupScreen, createFileStep(ARCHIVE_PATH), createPressStep("Restore everything")),
+    run: combineSteps(openBackupScreen, createFileStep(ARCHIVE_PATH), createPressStep("Restore everything")),
   },
-  { name: "bad-file", run: runSteps(openBackupScreen, createFileStep("package.json")) },
+  { name: "bad-file", run: combineSteps(openBackupScreen, createFileStep("package.json")) },
 ];

@@ -1,3 +1,4 @@
+import { pressButtons } from "../../../test/browser/support/instructorSteps";
 import { updateDevSettings } from "../../../test/browser/support/launchPreview";
 import { openStudent, pressButton } from "../steps";
 
@@ -5,7 +6,7 @@ import { openStudent, pressButton } from "../steps";
 function createScene(name, studentName, buttonNames = [], finishScene) {
   async function runScene(page) {
     await openStudent(page, studentName);
-    for (const buttonName of buttonNames) await pressButton(page, buttonName);
+    await pressButtons(page, ...buttonNames);
     await finishScene?.(page);
   }
   return { name, run: runScene };

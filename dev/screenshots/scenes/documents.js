@@ -1,8 +1,8 @@
+import { pressButtons, pressRadio } from "../../../test/browser/support/instructorSteps";
 import { reloadApp, updateDevSettings } from "../../../test/browser/support/launchPreview";
 import { chooseDate, openStudent, pressButton } from "../steps";
 
 const openDocuments = (page, firstName) => openStudent(page, firstName, "Documents");
-const pressRadio = (page, name) => page.getByRole("radio", { name }).click();
 
 async function openSheet(page) {
   await openDocuments(page, "Maya");
@@ -31,14 +31,14 @@ async function saveWithSettings(page, settings) {
 
 async function openDocument(page, firstName, ...buttonNames) {
   await openDocuments(page, firstName);
-  for (const name of buttonNames) await pressButton(page, name);
+  await pressButtons(page, ...buttonNames);
 }
 
 async function openSignedEndorsement(page, ...buttonNames) {
   await openStudent(page, "Maya", "Endorsements");
   await pressButton(page, /citizenship/i);
   await page.getByRole("button", { name: "Signed copy", exact: true }).scrollIntoViewIfNeeded();
-  for (const name of buttonNames) await pressButton(page, name);
+  await pressButtons(page, ...buttonNames);
 }
 
 /** Restarts the app while the camera is open, and has the next launch find a pending photo, as Android does. */

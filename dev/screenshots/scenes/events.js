@@ -1,9 +1,10 @@
+import { pressRadio } from "../../../test/browser/support/instructorSteps";
 import { chooseDate, openStudent, pressButton } from "../steps";
 
 async function openNewEvent(page, studentName, radioNames = []) {
   await openStudent(page, studentName, "Events");
   await pressButton(page, "Add event");
-  for (const name of radioNames) await page.getByRole("radio", { name, exact: true }).click();
+  for (const name of radioNames) await pressRadio(page, name);
 }
 
 export default [

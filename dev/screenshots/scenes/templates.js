@@ -1,4 +1,5 @@
-import { openTab, pressButton } from "../steps";
+import { pressButtons } from "../../../test/browser/support/instructorSteps";
+import { openTab } from "../steps";
 
 const OWN_TEMPLATE = /^Tailwheel transition/;
 const SYLLABUS =
@@ -6,7 +7,7 @@ const SYLLABUS =
 
 async function openFromTab(page, ...buttonNames) {
   await openTab(page, "Templates");
-  for (const name of buttonNames) await pressButton(page, name);
+  await pressButtons(page, ...buttonNames);
 }
 
 export default [

@@ -119,11 +119,11 @@ test.each([...STRUCTURE_CASES, ...CONTENT_CASES])(
   },
 );
 
-test.each(STRUCTURE_CASES)("rejects %s before it reads any record or image", async (_, __, corruptArchive) => {
+test.each(STRUCTURE_CASES)("rejects %s before it reads any record or image", async (_, errorName, corruptArchive) => {
   const onProgress = jest.fn();
   await expect(
     pickArchiveBytes(await createSeededDevice(), corruptArchive(validBytes), { onProgress }),
-  ).rejects.toThrow();
+  ).rejects.toMatchObject({ code: `backup/${errorName}` });
   expect(onProgress).not.toHaveBeenCalled();
 });
 
