@@ -1,5 +1,5 @@
 import { memoizeByObject } from "../domain/memoize";
-import { summarizeStudent } from "../domain/studentSummary";
+import { summarizeStudent } from "../domain/status/studentSummary";
 import { useServices } from "./ServicesContext";
 import { useOwnTemplates, useStudentRecordsList, useTemplate } from "./useRecords";
 import useToday from "./useToday";

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { useCallback, useMemo, useSyncExternalStore } from "react";
-import { buildUpcoming } from "../domain/upcoming";
+import { buildUpcoming } from "../domain/status/upcoming";
 import { useServices } from "./ServicesContext";
 import { useInstructor } from "./useRecords";
 import { useStudentSummaries } from "./useStudentSummaries";

@@ -1,6 +1,6 @@
 import { indexItemProgress } from "../domain/checklist/progress";
-import { getEventDate } from "../domain/events";
-import { findGatePass } from "../domain/stageGates";
+import { findGatePass } from "../domain/checklist/stageGates";
+import { getEventDate } from "../domain/events/events";
 import { getAssignment } from "./checklist/assignment";
 import { saveItemProgress } from "./checklist/itemProgress";
 

@@ -1,9 +1,9 @@
 import { ITEM_CATEGORY_LABELS } from "../../constants/labels";
 import { formatShortDate } from "../dates";
-import { getDisplayDate } from "../events";
-import { findCurrentGateStatus, listGateItems } from "../stageGates";
+import { getDisplayDate } from "../events/events";
 import { formatCount, joinDetails } from "../text";
 import { previewReassignment } from "./reassignment";
+import { findCurrentGateStatus, listGateItems } from "./stageGates";
 
 /** Example: "PA.V.A • May 11". progress is undefined for an untouched item. */
 export function describeChecklistItem(reference, progress, today) {

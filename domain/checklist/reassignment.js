@@ -1,7 +1,7 @@
-import { findGatePass } from "../stageGates";
 import { listEarlierTraining } from "./earlierTraining";
 import { matchItems } from "./matching";
 import { indexItemProgress, isCompleteOrAnnotated, omitTransferredProgress } from "./progress";
+import { findGatePass } from "./stageGates";
 
 /**
  * Returns [{ sourceItem, targetItem }] for the progress and stage checks that move when nextTemplate replaces

@@ -2,7 +2,7 @@ import { TEST_KIND_LABELS } from "../../constants/ratings";
 import { findEarliestDate } from "../dateOrder";
 import { addDaysToDate, isValidDate } from "../dates";
 import { calculateExpiryDate } from "../expiry";
-import { normalizeCertNumber } from "../instructorForm";
+import { normalizeCertNumber } from "../instructor/instructorForm";
 import { normalizeLine } from "../text";
 import { isOnFile, listBundleWordings } from "./bundles";
 import { extractAddedSentences, getAnchorDate, getShortenedDayCount } from "./carryOver";

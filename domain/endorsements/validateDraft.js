@@ -1,7 +1,7 @@
 import { MAX_ITEM_NOTE_LENGTH, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from "../../constants/limits";
 import { PLACEHOLDERS } from "../../constants/placeholders";
 import { formatDate, getCalendarMonthsEnd, isValidDate } from "../dates";
-import { getSignerEndDate, hasSignerLapsed } from "../signer";
+import { getSignerEndDate, hasSignerLapsed } from "../instructor/signer";
 import { formatLengthError } from "../textLength";
 import { PAST_DATE_FIELDS } from "./fields";
 import { findUnknownBlank, formatValue, listPlaceholderNames } from "./text";

@@ -1,7 +1,7 @@
 import { PLACEHOLDERS } from "../../constants/placeholders";
 import { formatRetestName } from "../../constants/ratings";
 import { findEarliestDate } from "../dateOrder";
-import { getSignerEndDate } from "../signer";
+import { getSignerEndDate } from "../instructor/signer";
 import { getFullName } from "../studentName";
 import {
   hasDerivedCertificateSought,

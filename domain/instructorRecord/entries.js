@@ -1,6 +1,6 @@
 import { RATINGS_BY_ID, TEST_KINDS_BY_EVENT_TYPE } from "../../constants/ratings";
 import { groupBy } from "../collections";
-import { compareEventsByTime, getDisplayDate } from "../events";
+import { compareEventsByTime, getDisplayDate } from "../events/events";
 import { memoizeByObject } from "../memoize";
 import { compareEndorsements, getEndorsementRating } from "../status/scope";
 import { compareStrings, joinDetails } from "../text";

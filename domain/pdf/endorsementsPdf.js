@@ -2,7 +2,7 @@ import { formatDate, formatLogbookDate, toLocalDate } from "../dates";
 import { isOwnAndNotVoid } from "../endorsements/history";
 import { splitIssuedText } from "../endorsements/issuedText";
 import { formatReference } from "../endorsements/labels";
-import { formatCertificate } from "../signer";
+import { formatCertificate } from "../instructor/signer";
 import { getEndorsementStatuses } from "../status/endorsementStatus";
 import { formatValidity } from "../status/statusLabels";
 import { getFullName } from "../studentName";

@@ -1,6 +1,6 @@
 import { formatDate } from "../dates";
+import { formatCertificate } from "../instructor/signer";
 import { getResultChip, NO_TEST_CHIP, VOID_CHIP } from "../instructorRecord/chips";
-import { formatCertificate } from "../signer";
 import { getFullName } from "../studentName";
 import { formatCount } from "../text";
 import { markup } from "./markup";

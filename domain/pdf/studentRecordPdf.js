@@ -2,9 +2,9 @@ import { DOCUMENT_TYPE_LABELS, STUDENT_STATUS_LABELS, TRAINING_PATH_LABELS } fro
 import { RATINGS_BY_ID } from "../../constants/ratings";
 import { calculateCompletion } from "../checklist/completion";
 import { formatDate, toLocalDate } from "../dates";
-import { compareEventsByTime, getDisplayDate, getEventTitle } from "../events";
+import { compareEventsByTime, getDisplayDate, getEventTitle } from "../events/events";
+import { formatCertificate } from "../instructor/signer";
 import { getResultChip, VOID_CHIP } from "../instructorRecord/chips";
-import { formatCertificate } from "../signer";
 import { isInEffect } from "../status/dateStatus";
 import { getDocumentStatuses } from "../status/documentStatus";
 import { getEndorsementStatuses } from "../status/endorsementStatus";

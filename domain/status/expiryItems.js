@@ -1,7 +1,7 @@
 // An expiry item is one record with an end date: { sourceType, record, student, futureRenewal, ...its status }.
 // Badges, Upcoming and reminders all read these items, so they cannot disagree.
+import { getSignerEndDate } from "../instructor/signer";
 import { memoizeByObject } from "../memoize";
-import { getSignerEndDate } from "../signer";
 import { compareStrings } from "../text";
 import { getDateStatus } from "./dateStatus";
 import { getDocumentStatus } from "./documentStatus";

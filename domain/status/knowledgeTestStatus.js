@@ -1,6 +1,6 @@
 import { RATINGS_BY_ID } from "../../constants/ratings";
 import { getCalendarMonthsEnd } from "../dates";
-import { compareEventsByTime, getEventDate } from "../events";
+import { compareEventsByTime, getEventDate } from "../events/events";
 import { memoizeByObject } from "../memoize";
 import { createStatus, getDateStatus } from "./dateStatus";
 import { hasPassedCheckride } from "./passedCheckrides";

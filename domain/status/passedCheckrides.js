@@ -1,4 +1,4 @@
-import { getEventDate } from "../events";
+import { getEventDate } from "../events/events";
 
 /** Returns the checkrides passed from startDate through endDate. */
 export function listPassedCheckrides(events, startDate, endDate) {

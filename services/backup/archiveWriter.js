@@ -6,7 +6,7 @@ import { splitIntoParts } from "../../domain/backup/parts";
 import { createRecordValidator } from "../../domain/backup/recordValidator";
 import { splitIntoBatches } from "../../domain/collections";
 import { AppError } from "../../domain/errors";
-import { listReferencedImageIds } from "../../domain/images";
+import { listReferencedImageIds } from "../../domain/photos/imageIds";
 import { RECORD_TYPES } from "../../domain/records/schema";
 import { calculateSha256 } from "./calculateSha256";
 import { startPhase } from "./progress";

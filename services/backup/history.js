@@ -1,7 +1,7 @@
 import { countVisibleRecords, describeImages } from "../../domain/backup/summary";
 import { findLatestDate } from "../../domain/dateOrder";
-import { listReferencedImageIds } from "../../domain/images";
 import { tryParseJson } from "../../domain/json";
+import { listReferencedImageIds } from "../../domain/photos/imageIds";
 import { createEmitter } from "../emitter";
 
 /** A file rather than a preference, because imageIds grows with the photo count and is not needed at launch. */

@@ -1,6 +1,6 @@
 import { countRecordsAddedSince, countVisibleRecords } from "../../domain/backup/summary";
 import { AppError } from "../../domain/errors";
-import { listReferencedImageIds } from "../../domain/images";
+import { listReferencedImageIds } from "../../domain/photos/imageIds";
 import { readArchive, validateArchive } from "./archiveReader";
 import { calculateSha256 } from "./calculateSha256";
 import { assertNotCancelled, startPhase, waitUntilAborted } from "./progress";

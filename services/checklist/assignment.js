@@ -5,8 +5,8 @@ import {
   serializeProgressValues,
 } from "../../domain/checklist/progress";
 import { listTransfers, mergeProgress } from "../../domain/checklist/reassignment";
+import { listGateEvents, listGateItems } from "../../domain/checklist/stageGates";
 import { createNotFoundError } from "../../domain/errors";
-import { listGateEvents, listGateItems } from "../../domain/stageGates";
 import { hasStaleSnapshots, saveItemProgress } from "./itemProgress";
 
 /** Returns { studentRecords, template }; template is null when none is assigned. Throws for an unknown studentId. */

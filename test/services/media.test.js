@@ -1,4 +1,4 @@
-import { THUMBNAIL_WIDTH_PX } from "../../services/imageFiles";
+import { THUMBNAIL_WIDTH_PX } from "../../services/media/imageFiles";
 import { buildEndorsement, buildInstructor, buildSigner, buildStudent, STUDENT_ID } from "../support/builders";
 import { createTestServices } from "../support/createTestServices";
 

@@ -4,7 +4,7 @@ import { calculateCompletion } from "../../domain/checklist/completion";
 import { listEarlierTraining } from "../../domain/checklist/earlierTraining";
 import { indexItemProgress, omitTransferredProgress } from "../../domain/checklist/progress";
 import { previewReassignment } from "../../domain/checklist/reassignment";
-import { getCurrentStage } from "../../domain/stageGates";
+import { getCurrentStage } from "../../domain/checklist/stageGates";
 import { getAssignment } from "../../services/checklist/assignment";
 import { buildEvent, buildItemProgress, buildStudent, buildTemplate, STUDENT_ID } from "../support/builders";
 import { createTestServices } from "../support/createTestServices";

@@ -2,7 +2,7 @@ import { ITEM_CATEGORY_LABELS } from "../../../constants/labels";
 import { listEarlierTraining } from "../../../domain/checklist/earlierTraining";
 import { groupItemsByCategory } from "../../../domain/checklist/groups";
 import { indexItemProgress } from "../../../domain/checklist/progress";
-import { listGateStatuses } from "../../../domain/stageGates";
+import { listGateStatuses } from "../../../domain/checklist/stageGates";
 
 export const EARLIER_TRAINING_GROUP_KEY = "earlierTraining";
 

@@ -9,6 +9,7 @@ import { DOCUMENT_TYPE_LABELS } from "../../../constants/labels";
 import { SPACING } from "../../../constants/theme";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
+import useDeleteAndLeave from "../../../context/useDeleteAndLeave";
 import { useStudentRecords } from "../../../context/useRecords";
 import useToday from "../../../context/useToday";
 import { formatShortDate, toLocalDate } from "../../../domain/dates";
@@ -18,7 +19,6 @@ import { joinDetails } from "../../../domain/text";
 import DeletedRecordScreen from "../../common/DeletedRecordScreen";
 import useExpiryActions from "../expiry/useExpiryActions";
 import PhotoViewer from "../photos/PhotoViewer";
-import useDeleteAndLeave from "../photos/useDeleteAndLeave";
 import DocumentSheet from "./DocumentSheet";
 
 const DELETE_CONFIRMATION = {

@@ -9,7 +9,7 @@ import useImageUri from "../../../context/useImageUri";
 import { formatLogbookDate } from "../../../domain/dates";
 import { splitIssuedText } from "../../../domain/endorsements/issuedText";
 import { formatReference } from "../../../domain/endorsements/labels";
-import { formatCertificate } from "../../../domain/signer";
+import { formatCertificate } from "../../../domain/instructor/signer";
 import FilledText from "./FilledText";
 
 /** The locked text of an endorsement, above its signature line. */

@@ -11,7 +11,7 @@ import TextField from "../../../components/TextField";
 import { CERT_EXPIRY_KIND_LABELS } from "../../../constants/labels";
 import { changeIssueDate } from "../../../domain/endorsements/draft";
 import { toOptions } from "../../../domain/forms";
-import { formatCertificate } from "../../../domain/signer";
+import { formatCertificate } from "../../../domain/instructor/signer";
 
 const SIGNER_OPTIONS = [
   { value: false, label: "Me" },

@@ -7,7 +7,7 @@ import { useInstructor } from "../../../context/useRecords";
 import useReminderState from "../../../context/useReminderState";
 import useToday from "../../../context/useToday";
 import { formatDate, toLocalDate } from "../../../domain/dates";
-import { getReminderTime, listStudentReminders } from "../../../domain/reminders";
+import { getReminderTime, listStudentReminders } from "../../../domain/reminders/reminders";
 import { getEndorsementStatuses } from "../../../domain/status/endorsementStatus";
 import { describeStatus, getRequirementNote } from "../../../domain/status/statusLabels";
 import { formatCount, joinDetails } from "../../../domain/text";

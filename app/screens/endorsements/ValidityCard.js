@@ -9,7 +9,7 @@ import { useTheme } from "../../../context/ThemeContext";
 import useReminderState from "../../../context/useReminderState";
 import { formatDate, formatShortDate } from "../../../domain/dates";
 import { describeExpiryReason, findEarliestEndingEntry, getExpiryLabel } from "../../../domain/endorsements/labels";
-import { listReminderDates } from "../../../domain/reminders";
+import { listReminderDates } from "../../../domain/reminders/reminders";
 import { SOLO_GROUP } from "../../../domain/status/scope";
 import { SOLO_DEPENDENCY_NOTE } from "../../../domain/status/statusLabels";
 import { joinDetails } from "../../../domain/text";

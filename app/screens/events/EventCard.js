@@ -10,7 +10,7 @@ import { SPACING } from "../../../constants/theme";
 import { useServices } from "../../../context/ServicesContext";
 import useToday from "../../../context/useToday";
 import { formatDate, formatTime, toLocalInstant } from "../../../domain/dates";
-import { getDisplayDate, getEventTitle } from "../../../domain/events";
+import { getDisplayDate, getEventTitle } from "../../../domain/events/events";
 import { getResultChip } from "../../../domain/instructorRecord/chips";
 import { isPassedKnowledgeTest } from "../../../domain/status/knowledgeTestStatus";
 import { joinDetails } from "../../../domain/text";

@@ -15,8 +15,8 @@ import {
   toEventChanges,
   toEventFields,
   toEventFormValues,
-} from "../../../domain/eventForm";
-import { getEventTitle } from "../../../domain/events";
+} from "../../../domain/events/eventForm";
+import { getEventTitle } from "../../../domain/events/events";
 import EventFields from "./EventFields";
 import EventStudentCard from "./EventStudentCard";
 import useStatusOffer from "./useStatusOffer";

@@ -8,7 +8,7 @@ import TimeField from "../../../components/TimeField";
 import { EVENT_RESULT_LABELS, EVENT_TYPE_LABELS } from "../../../constants/labels";
 import { RATINGS, RATINGS_BY_ID } from "../../../constants/ratings";
 import { useFeedback } from "../../../context/FeedbackContext";
-import { listEventResults } from "../../../domain/events";
+import { listEventResults } from "../../../domain/events/events";
 import { toOptions } from "../../../domain/forms";
 import ExaminerField from "./ExaminerField";
 import StageFields from "./StageFields";

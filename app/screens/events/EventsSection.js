@@ -4,8 +4,8 @@ import Banner from "../../../components/Banner";
 import GroupHeading from "../../../components/GroupHeading";
 import MessageView from "../../../components/MessageView";
 import { useTemplate } from "../../../context/useRecords";
-import { compareEventsByTime } from "../../../domain/events";
-import { findNeededStageCheck } from "../../../domain/stageGates";
+import { findNeededStageCheck } from "../../../domain/checklist/stageGates";
+import { compareEventsByTime } from "../../../domain/events/events";
 import SectionScrollView from "../studentDetail/SectionScrollView";
 import EventCard from "./EventCard";
 

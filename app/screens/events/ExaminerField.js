@@ -4,7 +4,7 @@ import Chip from "../../../components/Chip";
 import TextField from "../../../components/TextField";
 import { SPACING } from "../../../constants/theme";
 import { useServices } from "../../../context/ServicesContext";
-import { listExaminers, suggestExaminers } from "../../../domain/examiners";
+import { listExaminers, suggestExaminers } from "../../../domain/events/examiners";
 
 const LABELS = { stageCheck: "Check instructor", checkride: "Examiner", knowledgeTest: "Testing center" };
 

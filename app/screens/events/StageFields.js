@@ -1,7 +1,7 @@
 import ChipGroup from "../../../components/ChipGroup";
 import { bindTextField, bindValueField } from "../../../components/formBindings";
 import TextField from "../../../components/TextField";
-import { listGateItems } from "../../../domain/stageGates";
+import { listGateItems } from "../../../domain/checklist/stageGates";
 
 /** Ties a stage check to one of the gates of template. A check that belongs to no gate takes a typed stage number. */
 export default function StageFields({ form, template }) {

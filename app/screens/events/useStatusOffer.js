@@ -2,7 +2,7 @@ import { STUDENT_STATUS_LABELS } from "../../../constants/labels";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
 import useRunWithRetry from "../../../context/useRunWithRetry";
-import { getOfferedStatus } from "../../../domain/events";
+import { getOfferedStatus } from "../../../domain/events/events";
 
 const OFFER_TITLES = { checkridePending: "Checkride scheduled", certificated: "Checkride passed" };
 

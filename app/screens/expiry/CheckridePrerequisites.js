@@ -4,8 +4,8 @@ import StatusChip from "../../../components/StatusChip";
 import { SPACING } from "../../../constants/theme";
 import useToday from "../../../context/useToday";
 import { formatShortDate } from "../../../domain/dates";
-import { getEventDate } from "../../../domain/events";
-import { listPrerequisites } from "../../../domain/prerequisites";
+import { getEventDate } from "../../../domain/events/events";
+import { listPrerequisites } from "../../../domain/events/prerequisites";
 import { isRequirementMet } from "../../../domain/status/requirements";
 import RequirementList from "./RequirementList";
 

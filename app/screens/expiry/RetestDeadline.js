@@ -5,8 +5,8 @@ import { RADIUS, SPACING, TONES } from "../../../constants/theme";
 import { useTheme } from "../../../context/ThemeContext";
 import useToday from "../../../context/useToday";
 import { formatDate, formatShortDate } from "../../../domain/dates";
-import { getEventDate } from "../../../domain/events";
-import { findRetestDeadline } from "../../../domain/retestDeadline";
+import { getEventDate } from "../../../domain/events/events";
+import { findRetestDeadline } from "../../../domain/events/retestDeadline";
 
 function describeReason({ reason, attempt, firstAttempt }, today) {
   if (reason === "knowledgeTest") return "The knowledge test ends that day • §\u00a061.39(a)(1)";

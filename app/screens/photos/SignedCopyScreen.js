@@ -2,10 +2,10 @@ import BottomBar from "../../../components/BottomBar";
 import Button from "../../../components/Button";
 import Screen from "../../../components/Screen";
 import { useServices } from "../../../context/ServicesContext";
+import useDeleteAndLeave from "../../../context/useDeleteAndLeave";
 import { useStudentRecords } from "../../../context/useRecords";
 import DeletedRecordScreen from "../../common/DeletedRecordScreen";
 import PhotoViewer from "./PhotoViewer";
-import useDeleteAndLeave from "./useDeleteAndLeave";
 
 const DELETE_CONFIRMATION = {
   title: "Delete this photo?",

@@ -7,7 +7,7 @@ import AppText from "../../../components/AppText";
 import IconButton from "../../../components/IconButton";
 import { RADIUS, SHADOWS, SPACING } from "../../../constants/theme";
 import { useTheme } from "../../../context/ThemeContext";
-import { MAX_SCALE, MIN_SCALE } from "../../../domain/zoom";
+import { MAX_SCALE, MIN_SCALE } from "../../../domain/photos/zoom";
 import useZoom from "./useZoom";
 
 const PAN_BUTTONS = [

@@ -4,7 +4,7 @@ import { Gesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { ANIMATION_DURATION_MS } from "../../../constants/theme";
-import { INITIAL_TRANSFORM, MIN_SCALE, panTransform, zoomTransform } from "../../../domain/zoom";
+import { INITIAL_TRANSFORM, MIN_SCALE, panTransform, zoomTransform } from "../../../domain/photos/zoom";
 
 const DOUBLE_TAP_SCALE = 3;
 const EMPTY_SIZE = { width: 0, height: 0 };

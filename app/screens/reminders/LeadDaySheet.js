@@ -4,7 +4,7 @@ import { bindTextField } from "../../../components/formBindings";
 import TextField from "../../../components/TextField";
 import { useServices } from "../../../context/ServicesContext";
 import useForm from "../../../context/useForm";
-import { LEAD_DAY_SCHEMA, parseLeadDayCount } from "../../../domain/leadDays";
+import { LEAD_DAY_SCHEMA, parseLeadDayCount } from "../../../domain/reminders/leadDays";
 
 /** Adds a lead day that is not among the suggested ones. */
 export default function LeadDaySheet({ onClose }) {

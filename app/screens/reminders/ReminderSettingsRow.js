@@ -3,7 +3,7 @@ import IconTile from "../../../components/IconTile";
 import ListRow from "../../../components/ListRow";
 import { useInstructor } from "../../../context/useRecords";
 import useReminderState from "../../../context/useReminderState";
-import { describeLeadDays } from "../../../domain/leadDays";
+import { describeLeadDays } from "../../../domain/reminders/leadDays";
 
 export default function ReminderSettingsRow() {
   const navigation = useNavigation();

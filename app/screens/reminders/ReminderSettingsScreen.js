@@ -15,7 +15,7 @@ import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
 import { useInstructor } from "../../../context/useRecords";
 import useRunWithRetry from "../../../context/useRunWithRetry";
-import { formatLeadDay, normalizeLeadDays } from "../../../domain/leadDays";
+import { formatLeadDay, normalizeLeadDays } from "../../../domain/reminders/leadDays";
 import LeadDaySheet from "./LeadDaySheet";
 import useReminderProblem from "./useReminderProblem";
 

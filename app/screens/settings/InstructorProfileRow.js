@@ -3,7 +3,7 @@ import IconTile from "../../../components/IconTile";
 import ListRow from "../../../components/ListRow";
 import { useInstructor } from "../../../context/useRecords";
 import useToday from "../../../context/useToday";
-import { formatCertificate, hasSignerLapsed } from "../../../domain/signer";
+import { formatCertificate, hasSignerLapsed } from "../../../domain/instructor/signer";
 import { joinDetails } from "../../../domain/text";
 
 export default function InstructorProfileRow() {

@@ -14,8 +14,12 @@ import useForm from "../../../context/useForm";
 import { useInstructor } from "../../../context/useRecords";
 import useToday from "../../../context/useToday";
 import { pickChangedValues, toOptions } from "../../../domain/forms";
-import { INSTRUCTOR_FORM_SCHEMA, toInstructorFields, toInstructorFormValues } from "../../../domain/instructorForm";
-import { hasSignerLapsed } from "../../../domain/signer";
+import {
+  INSTRUCTOR_FORM_SCHEMA,
+  toInstructorFields,
+  toInstructorFormValues,
+} from "../../../domain/instructor/instructorForm";
+import { hasSignerLapsed } from "../../../domain/instructor/signer";
 import SignatureCard from "./SignatureCard";
 
 const KIND_OPTIONS = toOptions(CERT_EXPIRY_KIND_LABELS);

@@ -7,7 +7,7 @@ import FieldFrame from "../../../components/FieldFrame";
 import LinkButton from "../../../components/LinkButton";
 import { PALETTES, RADIUS, SPACING } from "../../../constants/theme";
 import useImageUri from "../../../context/useImageUri";
-import { formatCertificate } from "../../../domain/signer";
+import { formatCertificate } from "../../../domain/instructor/signer";
 import usePhotoPicker from "../photos/usePhotoPicker";
 
 const HINT =

@@ -4,7 +4,7 @@ import Icon from "../../../components/Icon";
 import { SPACING } from "../../../constants/theme";
 import useToday from "../../../context/useToday";
 import { describeStage } from "../../../domain/checklist/descriptions";
-import { describeScheduledEvent, findNextEvent } from "../../../domain/events";
+import { describeScheduledEvent, findNextEvent } from "../../../domain/events/events";
 
 /** The student's stage and next event, on the dark header. Renders nothing when there is neither. */
 export default function TrainingStatus({ studentRecords, template }) {

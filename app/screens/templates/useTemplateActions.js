@@ -1,7 +1,7 @@
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
+import useDeleteAndLeave from "../../../context/useDeleteAndLeave";
 import { formatCount } from "../../../domain/text";
-import useDeleteAndLeave from "../photos/useDeleteAndLeave";
 
 function describeDeletion(studentCount) {
   if (studentCount === 0) return "No student uses this template. This can’t be undone.";

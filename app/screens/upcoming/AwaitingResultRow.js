@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import LinkButton from "../../../components/LinkButton";
 import ListRow from "../../../components/ListRow";
-import { getEventTitle } from "../../../domain/events";
+import { getEventTitle } from "../../../domain/events/events";
 import { getDisplayName } from "../../../domain/studentName";
 import EventDateTile from "../events/EventDateTile";
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import ListRow from "../../../components/ListRow";
 import StatusChip from "../../../components/StatusChip";
 import { SPACING } from "../../../constants/theme";
-import { getEventTitle } from "../../../domain/events";
+import { getEventTitle } from "../../../domain/events/events";
+import { isEventFlagged } from "../../../domain/status/studentSummary";
 import { getDisplayName } from "../../../domain/studentName";
-import { isEventFlagged } from "../../../domain/studentSummary";
 import { formatCount, joinDetails } from "../../../domain/text";
 import EventDateTile from "../events/EventDateTile";
 

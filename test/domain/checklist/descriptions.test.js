@@ -1,6 +1,6 @@
 import { describeGate, describeReassignment, describeStage } from "../../../domain/checklist/descriptions";
+import { listGateStatuses } from "../../../domain/checklist/stageGates";
 import { toLocalInstant } from "../../../domain/dates";
-import { listGateStatuses } from "../../../domain/stageGates";
 import { buildEvent, buildItemProgress, buildStudentRecords, buildTemplate } from "../../support/builders";
 
 const TODAY = "2027-03-01";
