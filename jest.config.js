@@ -27,7 +27,8 @@ const nativeProject = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  maxConcurrency: 3,
   projects: [
     {
       ...nodeProject,

@@ -5,6 +5,9 @@ import { AppRegistry } from "react-native";
 import { enterText, pressButton, pressTab } from "../support/interactions";
 import { flushUpdates } from "../support/renderApp";
 
+/** With an empty Jest cache, loading the entry compiles the whole app and Firebase. */
+const LOAD_TIMEOUT_MS = 600_000;
+
 let Root;
 
 beforeAll(() => {
@@ -12,7 +15,7 @@ beforeAll(() => {
   require("../../index");
   const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === "main");
   Root = getRootComponent();
-});
+}, LOAD_TIMEOUT_MS);
 
 afterEach(() => AsyncStorage.clear());
 

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import * as studentListModule from "../../app/screens/students/StudentList";
+import * as searchFieldModule from "../../components/SearchField";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { createFakeCloudServer } from "../fakes/createFakeCloudServer";
 import { buildEndorsement, buildStudent, STUDENT_ID } from "../support/builders";
@@ -184,15 +184,16 @@ describe("another device's edit", () => {
 });
 
 test("a change of sync status does not render the student list", async () => {
-  const renderStudentList = jest.spyOn(studentListModule, "default");
+  // The list renders its SearchField whenever it renders.
+  const renderSearchField = jest.spyOn(searchFieldModule, "default");
   const { services } = await renderApp({ adapters, seed });
-  expect(renderStudentList).toHaveBeenCalled();
-  renderStudentList.mockClear();
+  expect(renderSearchField).toHaveBeenCalled();
+  renderSearchField.mockClear();
 
   await act(services.store.markAllDirty);
   await act(services.sync.syncNow);
   await act(async () => adapters.network.setOnline(false));
 
   expect(await screen.findByText(UNAVAILABLE_BANNER)).toBeOnTheScreen();
-  expect(renderStudentList).not.toHaveBeenCalled();
+  expect(renderSearchField).not.toHaveBeenCalled();
 });
