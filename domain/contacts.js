@@ -1,9 +1,9 @@
-import { getFullName } from "./studentName";
 import { cleanName } from "./students/cleanName";
 import { isSameEmail, isValidEmail, normalizeEmail } from "./students/email";
 import { removeNoteWords } from "./students/nameNotes";
 import { isSamePhone, isValidPhone, normalizePhone } from "./students/phone";
 import { EMPTY_NAME, findGenerationalSuffix, splitName } from "./students/splitName";
+import { getFullName } from "./students/studentName";
 import { normalizeLine } from "./text";
 
 const IOS_LABEL_WRAPPER = /^_\$!<(.*)>!\$_$/;

@@ -6,7 +6,7 @@ import { getPrintedSignatureId, renderEndorsementsPdf } from "../domain/pdf/endo
 import { buildPdfFileName } from "../domain/pdf/fileName";
 import { renderInstructorRecordPdf } from "../domain/pdf/instructorRecordPdf";
 import { renderStudentRecordPdf } from "../domain/pdf/studentRecordPdf";
-import { getDisplayName } from "../domain/studentName";
+import { getDisplayName } from "../domain/students/studentName";
 import { getAssignment } from "./checklist/assignment";
 
 /** Prints records as PDFs and opens the share sheet. Each method resolves with "shared" or "cancelled". */

@@ -1,6 +1,6 @@
 import Avatar from "../../components/Avatar";
 import useImageUri from "../../context/useImageUri";
-import { getInitials } from "../../domain/studentName";
+import { getInitials } from "../../domain/students/studentName";
 
 export default function StudentAvatar({ student, size }) {
   const imageUri = useImageUri(student.photoId, { isThumbnail: true });

@@ -1,6 +1,6 @@
 // tables is { [recordType]: record[] }, as store.exportTables() returns it.
 import { DOCUMENT_TYPE_LABELS } from "../../constants/labels";
-import { getDisplayName } from "../studentName";
+import { getDisplayName } from "../students/studentName";
 
 const SIGNATURE_LABEL = { ownerName: "Your profile", description: "Signature" };
 

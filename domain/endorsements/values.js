@@ -2,7 +2,7 @@ import { PLACEHOLDERS } from "../../constants/placeholders";
 import { formatRetestName } from "../../constants/ratings";
 import { findEarliestDate } from "../dateOrder";
 import { getSignerEndDate } from "../instructor/signer";
-import { getFullName } from "../studentName";
+import { getFullName } from "../students/studentName";
 import {
   hasDerivedCertificateSought,
   listFieldNames,

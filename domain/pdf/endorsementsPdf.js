@@ -5,7 +5,7 @@ import { formatReference } from "../endorsements/labels";
 import { formatCertificate } from "../instructor/signer";
 import { getEndorsementStatuses } from "../status/endorsementStatus";
 import { formatValidity } from "../status/statusLabels";
-import { getFullName } from "../studentName";
+import { getFullName } from "../students/studentName";
 import { markup } from "./markup";
 import { renderDocument, renderNote } from "./page";
 

@@ -1,7 +1,7 @@
 import { formatDate } from "../dates";
 import { formatCertificate } from "../instructor/signer";
 import { getResultChip, NO_TEST_CHIP, VOID_CHIP } from "../instructorRecord/chips";
-import { getFullName } from "../studentName";
+import { getFullName } from "../students/studentName";
 import { formatCount } from "../text";
 import { markup } from "./markup";
 import { renderChip, renderDocument } from "./page";

@@ -10,7 +10,7 @@ import { getDocumentStatuses } from "../status/documentStatus";
 import { getEndorsementStatuses } from "../status/endorsementStatus";
 import { compareEndorsements } from "../status/scope";
 import { formatValidity, getRequirementNote, getStatusChip } from "../status/statusLabels";
-import { getFullName } from "../studentName";
+import { getFullName } from "../students/studentName";
 import { compareStrings, joinDetails } from "../text";
 import { renderChecklist, renderEarlierTraining } from "./checklistTables";
 import { markup } from "./markup";

@@ -6,7 +6,7 @@ const ID_PATTERN = /^[\w-]{1,200}$/;
 const INSTANT_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
 
 export const isString = (value) => typeof value === "string";
-export const isId = (value) => isString(value) && ID_PATTERN.test(value);
+const isId = (value) => isString(value) && ID_PATTERN.test(value);
 export const isObject = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
 const isInstant = (value) => isString(value) && INSTANT_PATTERN.test(value) && !Number.isNaN(Date.parse(value));
 

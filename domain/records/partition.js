@@ -1,5 +1,6 @@
 // A partition is the unit of storage: a student with its children, a template with its items, or the general
 // partition. It is immutable, and is stored as it is held in memory, so that loading it is one JSON.parse.
+import { groupBy } from "../collections";
 import { isObject } from "./fieldTypes";
 import { getLatestTimestampMs } from "./versionedRecord";
 
@@ -35,13 +36,7 @@ export function getPartitionId(recordType, record) {
 
 /** Returns a Map from partition id to the entries, each { recordType, record }, that belong to it. */
 export function groupByPartition(entries) {
-  const entriesByPartitionId = new Map();
-  for (const entry of entries) {
-    const partitionId = getPartitionId(entry.recordType, entry.record);
-    if (!entriesByPartitionId.has(partitionId)) entriesByPartitionId.set(partitionId, []);
-    entriesByPartitionId.get(partitionId).push(entry);
-  }
-  return entriesByPartitionId;
+  return groupBy(entries, ({ recordType, record }) => getPartitionId(recordType, record));
 }
 
 export function isPartition(value) {

@@ -3,7 +3,7 @@
 //   purgedAtMs   the timestamp of the delete that a purge made permanent, or 0
 //   timestamps   the edit timestamp of each field; a field without one holds its default
 //   sets         the observed-remove set of each field that has a setKind
-// An editContext is { timestampMs, createId }.
+// An editContext is { now, timestampMs, createId }.
 import { dequal } from "dequal/lite";
 import { readSetValue, writeSetValue } from "./observedRemoveSet";
 import { applyDefaults, pickKeyFields, RECORD_SCHEMAS } from "./schema";

@@ -2,7 +2,7 @@ import { groupBy } from "../collections";
 import { memoizeByObject } from "../memoize";
 import { compareExpiryItems } from "../status/expiryItems";
 import { describeExpiryItem } from "../status/itemLabels";
-import { getDisplayName } from "../studentName";
+import { getDisplayName } from "../students/studentName";
 import { getReminderTime } from "./reminders";
 
 /** iOS keeps 64 pending notifications and drops the rest. */

@@ -1,9 +1,9 @@
 import { memoizeByObject } from "../memoize";
-import { getDisplayName } from "../studentName";
 import { compareStrings, foldText } from "../text";
 import { normalizeEmail } from "./email";
 import { getMatchKeys, removeSeparators } from "./matchKeys";
 import { getSignificantDigits, isSamePhoneDigits, normalizePhone } from "./phone";
+import { getDisplayName } from "./studentName";
 
 const PHONE_QUERY = /^[\d\s().+-]+$/;
 

@@ -3,6 +3,7 @@ import { memo, useCallback, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { createAnimatedComponent, useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { NO_SCROLL_ANCHORING } from "../../../components/scrollAnchoring";
 import { findNextItem } from "../../../domain/checklist/progress";
 import { useSectionScrollProps } from "../studentDetail/SectionScrollContext";
 import ChecklistHeader from "./ChecklistHeader";
@@ -13,8 +14,6 @@ import useChecklistActions from "./useChecklistActions";
 const AnimatedFlashList = createAnimatedComponent(FlashList);
 /** Lets the last row scroll clear of the Undo snackbar. */
 const SNACKBAR_CLEARANCE = 80;
-/** A change of filter replaces the rows, so the list must not follow the first visible one. */
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
@@ -76,7 +75,7 @@ function ChecklistList({ studentRecords, template, onEditItem }) {
       keyExtractor={getRowKey}
       getItemType={getRowType}
       renderItem={renderRow}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ListHeaderComponent={
         <ChecklistHeader
           studentRecords={studentRecords}

@@ -1,6 +1,6 @@
 import Card from "../../../components/Card";
 import ListRow from "../../../components/ListRow";
-import { getDisplayName } from "../../../domain/studentName";
+import { getDisplayName } from "../../../domain/students/studentName";
 import StudentAvatar from "../../common/StudentAvatar";
 
 /** Says whose event is being edited, because the editor also opens from Upcoming. */

@@ -6,7 +6,7 @@ import StatusChip from "../../../components/StatusChip";
 import { SPACING } from "../../../constants/theme";
 import { formatDate } from "../../../domain/dates";
 import { getResultChip, NO_TEST_CHIP, VOID_CHIP } from "../../../domain/instructorRecord/chips";
-import { getFullName } from "../../../domain/studentName";
+import { getFullName } from "../../../domain/students/studentName";
 import { joinDetails } from "../../../domain/text";
 import RowAvatar from "../../common/RowAvatar";
 

@@ -8,7 +8,7 @@ import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
 import useAction from "../../../context/useAction";
 import useDiscardConfirmation from "../../../context/useDiscardConfirmation";
-import { getDisplayName } from "../../../domain/studentName";
+import { getDisplayName } from "../../../domain/students/studentName";
 import DocumentSheet from "../documents/DocumentSheet";
 import StoredImage from "./StoredImage";
 

@@ -5,7 +5,7 @@ import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
 import useAction from "../../../context/useAction";
 import { useTemplate } from "../../../context/useRecords";
-import { getDisplayName } from "../../../domain/studentName";
+import { getDisplayName } from "../../../domain/students/studentName";
 import AssignTemplateSheet from "../checklist/AssignTemplateSheet";
 import ChecklistSection from "../checklist/ChecklistSection";
 import DocumentsSection from "../documents/DocumentsSection";

@@ -6,7 +6,7 @@ import IconTile from "../../../components/IconTile";
 import { STUDENT_STATUS_LABELS, TRAINING_PATH_LABELS } from "../../../constants/labels";
 import { SPACING } from "../../../constants/theme";
 import { formatDate, toLocalDate } from "../../../domain/dates";
-import { getFullName } from "../../../domain/studentName";
+import { getFullName } from "../../../domain/students/studentName";
 import { joinDetails } from "../../../domain/text";
 
 function listDetails(student) {

@@ -8,7 +8,7 @@ import { STUDENT_STATUS_LABELS, TRAINING_PATH_LABELS } from "../../../constants/
 import { SPACING } from "../../../constants/theme";
 import { useTheme } from "../../../context/ThemeContext";
 import { calculateCompletion } from "../../../domain/checklist/completion";
-import { getDisplayName } from "../../../domain/studentName";
+import { getDisplayName } from "../../../domain/students/studentName";
 import { getTemplateLabel } from "../../../domain/templates/templateLabel";
 import { joinDetails } from "../../../domain/text";
 import StudentAvatar from "../../common/StudentAvatar";

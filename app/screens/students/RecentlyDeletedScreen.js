@@ -16,8 +16,8 @@ import useAction from "../../../context/useAction";
 import { useDeletedStudentRecordsList } from "../../../context/useRecords";
 import useToday from "../../../context/useToday";
 import { countDaysBetween } from "../../../domain/dates";
-import { getDisplayName } from "../../../domain/studentName";
 import { getPurgeDate } from "../../../domain/students/retention";
+import { getDisplayName } from "../../../domain/students/studentName";
 import { compareStrings, formatCount } from "../../../domain/text";
 import StudentAvatar from "../../common/StudentAvatar";
 

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ChipGroup from "../../../components/ChipGroup";
 import ContentColumn from "../../../components/ContentColumn";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../components/FloatingButton";
+import { NO_SCROLL_ANCHORING } from "../../../components/scrollAnchoring";
 import SearchField from "../../../components/SearchField";
 import { SPACING } from "../../../constants/theme";
 import useToday from "../../../context/useToday";
@@ -16,9 +17,6 @@ import EmptyStudentList from "./EmptyStudentList";
 import GreetingHeader from "./GreetingHeader";
 import RecentlyDeletedButton from "./RecentlyDeletedButton";
 import StudentRow from "./StudentRow";
-
-/** FlashList would otherwise scroll to follow the first visible row when a search or an edit reorders the list. */
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 const getSummaryKey = (summary) => summary.student.id;
 
@@ -78,7 +76,7 @@ function StudentList({ summaries }) {
         />
       }
       ListFooterComponent={<RecentlyDeletedButton />}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }}

@@ -6,7 +6,7 @@ import { RADIUS } from "../../../constants/theme";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useTheme } from "../../../context/ThemeContext";
 import useImageUri from "../../../context/useImageUri";
-import { getInitials } from "../../../domain/studentName";
+import { getInitials } from "../../../domain/students/studentName";
 import usePhotoPicker from "../photos/usePhotoPicker";
 
 const AVATAR_SIZE = 56;

@@ -9,7 +9,7 @@ import useResponsiveLayout from "../../../components/useResponsiveLayout";
 import { TRAINING_PATH_LABELS } from "../../../constants/labels";
 import { SPACING } from "../../../constants/theme";
 import { listStudentBadges } from "../../../domain/status/studentSummary";
-import { getDisplayName } from "../../../domain/studentName";
+import { getDisplayName } from "../../../domain/students/studentName";
 import { getTemplateLabel } from "../../../domain/templates/templateLabel";
 import { joinDetails } from "../../../domain/text";
 import StudentAvatar from "../../common/StudentAvatar";

@@ -1,7 +1,7 @@
 import { DELETED_RETENTION_DAYS } from "../../../constants/limits";
 import { formatDate } from "../../../domain/dates";
-import { getDisplayName } from "../../../domain/studentName";
 import { findRetentionRequirement } from "../../../domain/students/retention";
+import { getDisplayName } from "../../../domain/students/studentName";
 import { formatCount } from "../../../domain/text";
 
 const DELETION_EFFECT = `You have ${DELETED_RETENTION_DAYS} days to restore a deleted student.`;

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useServices } from "../../../context/ServicesContext";
 import useAction from "../../../context/useAction";
-import { getDisplayName } from "../../../domain/studentName";
 import { EMPTY_AUTOFILL, applyContact } from "../../../domain/students/autofill";
+import { getDisplayName } from "../../../domain/students/studentName";
 
 /**
  * Fills form from a contact that the user picks, then calls onFill(values).

@@ -1,8 +1,8 @@
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
 import { pickChangedValues } from "../../../domain/forms";
-import { getFullName } from "../../../domain/studentName";
 import { toStudentFields } from "../../../domain/students/studentForm";
+import { getFullName } from "../../../domain/students/studentName";
 import { joinWithAnd } from "../../../domain/text";
 
 function describeStudentState({ deleted, status }) {

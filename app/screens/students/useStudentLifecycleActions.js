@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
 import useRunWithRetry from "../../../context/useRunWithRetry";
-import { getDisplayName } from "../../../domain/studentName";
+import { getDisplayName } from "../../../domain/students/studentName";
 import buildDeleteDialog from "./buildDeleteDialog";
 
 /** Returns the showMenu options that archive or unarchive, and delete, the student of studentRecords. */

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import LinkButton from "../../../components/LinkButton";
 import ListRow from "../../../components/ListRow";
 import { getEventTitle } from "../../../domain/events/events";
-import { getDisplayName } from "../../../domain/studentName";
+import { getDisplayName } from "../../../domain/students/studentName";
 import EventDateTile from "../events/EventDateTile";
 
 /** entry is one of a summary's pendingEvents whose time has passed. */

@@ -10,7 +10,7 @@ import { formatShortDate } from "../../../domain/dates";
 import { getExpiryItemTitle } from "../../../domain/status/itemLabels";
 import { getRenewal } from "../../../domain/status/renewal";
 import { formatDaysLeft, STATUS_STYLES } from "../../../domain/status/statusLabels";
-import { getDisplayName } from "../../../domain/studentName";
+import { getDisplayName } from "../../../domain/students/studentName";
 import RowAvatar from "../../common/RowAvatar";
 import { SOURCE_SECTIONS } from "../expiry/sourceSections";
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import LinkButton from "../../../components/LinkButton";
 import ListRow from "../../../components/ListRow";
 import { formatShortDate } from "../../../domain/dates";
-import { getDisplayName } from "../../../domain/studentName";
+import { getDisplayName } from "../../../domain/students/studentName";
 import RowAvatar from "../../common/RowAvatar";
 
 /** entry is the summary of a student with a failed or discontinued checkride and no next attempt scheduled. */

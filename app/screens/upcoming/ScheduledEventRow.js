@@ -6,7 +6,7 @@ import StatusChip from "../../../components/StatusChip";
 import { SPACING } from "../../../constants/theme";
 import { getEventTitle } from "../../../domain/events/events";
 import { isEventFlagged } from "../../../domain/status/studentSummary";
-import { getDisplayName } from "../../../domain/studentName";
+import { getDisplayName } from "../../../domain/students/studentName";
 import { formatCount, joinDetails } from "../../../domain/text";
 import EventDateTile from "../events/EventDateTile";
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import LinkButton from "../../../components/LinkButton";
 import ListRow from "../../../components/ListRow";
 import { formatShortDate, toLocalDate } from "../../../domain/dates";
-import { getDisplayName } from "../../../domain/studentName";
+import { getDisplayName } from "../../../domain/students/studentName";
 import { joinDetails } from "../../../domain/text";
 import RowAvatar from "../../common/RowAvatar";
 

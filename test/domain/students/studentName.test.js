@@ -1,5 +1,5 @@
-import { getDisplayName, getFullName, getInitials } from "../../domain/studentName";
-import { buildStudent } from "../support/builders";
+import { getDisplayName, getFullName, getInitials } from "../../../domain/students/studentName";
+import { buildStudent } from "../../support/builders";
 
 test("omits the middle name from the display name", () => {
   expect(getDisplayName(buildStudent({ middleName: "Adaeze" }))).toBe("Maya Okafor");
