@@ -42,7 +42,7 @@ export default function SettingsTab({ navigation }) {
         <ListRow
           leading={<IconTile icon="create-outline" />}
           title="My wordings"
-          subtitle={wordingCount > 0 ? formatCount(wordingCount, "wording") : "Write your own, or adapt the FAA’s"}
+          subtitle={wordingCount > 0 ? formatCount(wordingCount, "wording") : "Write your own, or adapt a built-in"}
           onPress={() => navigation.navigate("WordingList")}
         />
         <ListRow

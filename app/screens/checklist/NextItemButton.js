@@ -21,7 +21,7 @@ export default function NextItemButton({ item, onPress }) {
         <AppText variant="detail" weight="medium" color="primary">
           Next up
         </AppText>
-        <AppText variant="detail" numberOfLines={1} style={styles.title}>
+        <AppText variant="detail" numberOfLines={1} style={!isStacked && styles.inlineTitle}>
           {item.title}
         </AppText>
       </View>
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, paddingVertical: SPACING.sm },
   inlineText: { flexDirection: "row", gap: SPACING.sm },
-  title: { flexShrink: 1 },
+  inlineTitle: { flex: 1 },
 });
