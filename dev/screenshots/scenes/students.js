@@ -17,11 +17,11 @@ async function openDeleteDialog(page, name) {
 }
 
 function createFormScene(name, buttonName, options) {
-  async function run(page) {
+  async function runSteps(page) {
     await openNewStudent(page);
     await pressButton(page, buttonName);
   }
-  return { name, options, run };
+  return { name, options, run: runSteps };
 }
 
 export default [

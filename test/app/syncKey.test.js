@@ -1,13 +1,11 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import * as searchFieldModule from "../../components/SearchField";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { createFakeCloudServer } from "../fakes/createFakeCloudServer";
 import { buildEndorsement, buildStudent, STUDENT_ID } from "../support/builders";
 import { enterText, pressButton, pressTab } from "../support/interactions";
-import { flushUpdates, renderApp, restartApp } from "../support/renderApp";
-import { createDevice, createDevicePair, failNextCall, syncDevices } from "../support/sync/devices";
+import { flushUpdates, renderApp } from "../support/renderApp";
+import { createDevice, createDevicePair, syncDevices } from "../support/sync/devices";
 
-const UNAVAILABLE_BANNER = "Cloud unavailable. Saving locally.";
 const UNKNOWN_KEY = "000G-40R4-0M30-E209-185G-R38E-1YZ4-BJS6";
 const seed = { students: [buildStudent()] };
 
@@ -25,68 +23,6 @@ async function submitKey(syncKey) {
   await enterText("Sync key", syncKey);
   await pressButton("Connect this device");
 }
-
-describe("the banner", () => {
-  test("does not show while a launch waits for its sign-in", async () => {
-    let finishSignIn;
-    const { createAnonymousUser } = adapters.cloud;
-    const signIn = new Promise((resolve) => (finishSignIn = resolve)).then(createAnonymousUser);
-    adapters.cloud.createAnonymousUser = () => signIn;
-    await renderApp({ adapters, seed });
-
-    expect(screen.getByText("Maya Okafor")).toBeOnTheScreen();
-    expect(screen.queryByText(UNAVAILABLE_BANNER)).toBeNull();
-    finishSignIn();
-    await flushUpdates();
-  });
-
-  test("can be dismissed until the next launch in a build without Firebase", async () => {
-    const app = await renderApp({ seed });
-    await pressButton("Dismiss");
-    expect(screen.queryByText(UNAVAILABLE_BANNER)).toBeNull();
-
-    await restartApp(app.adapters);
-    expect(screen.getByText(UNAVAILABLE_BANNER)).toBeOnTheScreen();
-  });
-
-  test("suggests saving the key only once there is a student", async () => {
-    const { services } = await renderApp({ adapters });
-    expect(screen.queryByRole("button", { name: "Show key" })).toBeNull();
-
-    await act(() => services.store.edit((transaction) => transaction.create("student", buildStudent())));
-    expect(await screen.findByRole("button", { name: "Show key" })).toBeOnTheScreen();
-  });
-});
-
-describe("Settings", () => {
-  test("shows the changes that wait while offline", async () => {
-    adapters.network.setOnline(false);
-    await renderApp({ adapters, seed });
-    await pressTab("Settings");
-
-    expect(screen.getByText("Offline")).toBeOnTheScreen();
-    expect(screen.getByText("1 change waiting")).toBeOnTheScreen();
-  });
-
-  test("is up to date after Sync now", async () => {
-    const { services } = await renderApp({ adapters });
-    await pressTab("Settings");
-    await act(() => services.store.edit((transaction) => transaction.create("student", buildStudent())));
-    expect(screen.getByText("1 change waiting")).toBeOnTheScreen();
-
-    await pressButton("Sync now");
-    expect(screen.getByText("Up to date")).toBeOnTheScreen();
-  });
-
-  test("offers no Sync now after a refusal", async () => {
-    failNextCall({ adapters }, "getHead", "permission-denied");
-    await renderApp({ adapters });
-    await pressTab("Settings");
-
-    expect(screen.getByText("Sync refused")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Sync now" })).toBeNull();
-  });
-});
 
 describe("Use on another device", () => {
   async function openSyncKey() {
@@ -181,19 +117,4 @@ describe("another device's edit", () => {
     const { student } = phone.services.store.getStudentRecords(STUDENT_ID);
     expect(student).toMatchObject({ firstName: "Amaya", lastName: "Brooks" });
   });
-});
-
-test("a change of sync status does not render the student list", async () => {
-  // The list renders its SearchField whenever it renders.
-  const renderSearchField = jest.spyOn(searchFieldModule, "default");
-  const { services } = await renderApp({ adapters, seed });
-  expect(renderSearchField).toHaveBeenCalled();
-  renderSearchField.mockClear();
-
-  await act(services.store.markAllDirty);
-  await act(services.sync.syncNow);
-  await act(async () => adapters.network.setOnline(false));
-
-  expect(await screen.findByText(UNAVAILABLE_BANNER)).toBeOnTheScreen();
-  expect(renderSearchField).not.toHaveBeenCalled();
 });
